@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+export const OBSERVER_HEIGHT_LIMITS_M = { min: 0, max: 1000 };
+export const OBJECT_HEIGHT_LIMITS_M = { min: 0.1, max: 9000 };
+
+export const TIMELINE_BANDS = ['golden', 'civil', 'nautical', 'astronomical'] as const;
+export type TimelineBand = (typeof TIMELINE_BANDS)[number];
+
+export const MAP_TYPES = [
+  'standard',
+  'satellite',
+  'hybrid',
+  'terrain',
+  'cycleTopo',
+  'osm',
+  'offline',
+] as const;
+export type MapType = (typeof MAP_TYPES)[number];
+
+/** A missing or invalid stored field takes its default, and the other fields are kept. */
+export const settingsSchema = z.object({
+  units: z.enum(['metric', 'imperial']).catch('metric'),
+  northRef: z.enum(['true', 'magnetic']).catch('true'),
+  observerHeightM: z.number().min(OBSERVER_HEIGHT_LIMITS_M.min).max(OBSERVER_HEIGHT_LIMITS_M.max).catch(0),
+  refraction: z.boolean().catch(true),
+  timelineBands: z.array(z.enum(TIMELINE_BANDS)).catch([...TIMELINE_BANDS]),
+  mapType: z.enum(MAP_TYPES).catch('standard'),
+  autoRotate: z.boolean().catch(false),
+  shadowObjectHeightM: z.number().min(OBJECT_HEIGHT_LIMITS_M.min).max(OBJECT_HEIGHT_LIMITS_M.max).catch(100),
+  isRedScreen: z.boolean().catch(false),
+  dismissedHintIds: z.array(z.string()).catch([]),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Units = Settings['units'];
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
