@@ -1,0 +1,27 @@
+import type { Unsubscribe } from '@/services/device.service';
+import type { Services } from '@/services/services';
+import { migrateDatabase } from '@/storage/migrate';
+
+import { startConnectivity } from './connectivity';
+import { startPin } from './pin';
+import { startSettings } from './settings';
+import { startTime } from './time';
+
+/** Loads a feature's stored state and starts its subscriptions. It must not wait for the network. */
+type StartupStep = (services: Services) => Promise<Unsubscribe | void> | Unsubscribe;
+
+/** The steps run in this order, before the first screen renders. */
+const STARTUP_STEPS: StartupStep[] = [startSettings, startConnectivity, startPin, startTime];
+
+export const startApp = async (services: Services): Promise<Unsubscribe> => {
+  const subscriptions: (Unsubscribe | void)[] = [];
+  const stopApp = (): void => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+  try {
+    await migrateDatabase(services.database);
+    for (const startStep of STARTUP_STEPS) subscriptions.push(await startStep(services));
+    return stopApp;
+  } catch (error) {
+    stopApp();
+    throw error;
+  }
+};

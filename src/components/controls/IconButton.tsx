@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import type { ColorToken } from '@/theme/palette';
+
+import { Icon, type IconName } from './Icon';
+
+const VARIANT_CLASSES = {
+  plain: 'h-11 w-11',
+  floating: 'h-11 w-11 border border-raised bg-surface/95',
+  primary: 'h-14 w-14 bg-accent-fill',
+};
+
+export interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** `floating` and `primary` are the round buttons that sit over a map or a list. */
+  variant?: keyof typeof VARIANT_CLASSES;
+  color?: ColorToken;
+  /** Makes the button a toggle, green while it is on. */
+  isActive?: boolean;
+  isDisabled?: boolean;
+}
+
+export const IconButton = ({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = 'primary',
+  isActive,
+  isDisabled = false,
+}: IconButtonProps): ReactElement => (
+  <Pressable
+    role={isActive === undefined ? 'button' : 'switch'}
+    aria-label={label}
+    aria-checked={isActive}
+    disabled={isDisabled}
+    onPress={onPress}
+    className={`items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
+  >
+    <Icon name={icon} size={variant === 'primary' ? 26 : 22} color={isActive ? 'accent' : color} />
+  </Pressable>
+);

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { ColorToken } from '@/theme/palette';
+
+import { AppText } from './AppText';
+import { Quantity } from './Quantity';
+
+interface ValueTileProps {
+  label: string;
+  value: string;
+  detail?: string;
+  labelColor?: ColorToken;
+  onPress?: () => void;
+}
+
+const TILE_CLASSES = 'min-w-20 flex-1 rounded-card bg-surface p-3';
+
+/** A labeled key value. Tiles in a row share its width. */
+export const ValueTile = ({
+  label,
+  value,
+  detail,
+  labelColor = 'secondary',
+  onPress,
+}: ValueTileProps): ReactElement => {
+  const content = (
+    <>
+      <AppText variant="caption" color={labelColor} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+      <Quantity variant="value" text={value} />
+      {detail ? (
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+          {detail}
+        </AppText>
+      ) : null}
+    </>
+  );
+  if (!onPress) return <View className={TILE_CLASSES}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${TILE_CLASSES} active:bg-raised`}>
+      {content}
+    </Pressable>
+  );
+};

@@ -1,0 +1,98 @@
+import { type ReactElement, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { projectToViewport, type ScreenPoint, unprojectFromViewport } from '@/domain/geodesy/map-camera';
+import type { Coordinates } from '@/domain/types';
+import { useLatestCallback } from '@/hooks/use-latest-callback';
+import { useServices } from '@/hooks/use-services';
+import type { ColorToken } from '@/theme/palette';
+
+import { PinShape } from '../drawings/PinShape';
+import { AnchoredOverlay } from './AnchoredOverlay';
+import { useCameraStore } from './camera-context';
+
+const TIP_ANCHOR = { x: 0.5, y: 1 };
+const LIFT_PX = 10;
+
+interface DraggablePinProps {
+  /** Identifies the gesture in tests. */
+  testID: string;
+  coordinates: Coordinates;
+  color: ColorToken;
+  label: string;
+  isLocked?: boolean;
+  onDragStart?: () => void;
+  onDrag: (coordinates: Coordinates) => void;
+}
+
+/** A pin that follows the finger at once. Mapbox's own draggable annotation waits for a long press on iOS. */
+export const DraggablePin = ({
+  testID,
+  coordinates,
+  color,
+  label,
+  isLocked = false,
+  onDragStart,
+  onDrag,
+}: DraggablePinProps): ReactElement => {
+  const { device } = useServices();
+  const cameraStore = useCameraStore();
+  const liftPx = useSharedValue(0);
+  const touchOrigin = useSharedValue<ScreenPoint>({ x: 0, y: 0 });
+  const tipOriginRef = useRef<ScreenPoint>({ x: 0, y: 0 });
+
+  const startDrag = useLatestCallback(() => {
+    const { camera, viewport } = cameraStore.getState();
+    tipOriginRef.current = projectToViewport(camera, viewport, coordinates);
+    device.playSelectionHaptic();
+    onDragStart?.();
+  });
+  const moveTip = useLatestCallback((offsetX: number, offsetY: number) => {
+    const { camera, viewport } = cameraStore.getState();
+    const { x, y } = tipOriginRef.current;
+    onDrag(unprojectFromViewport(camera, viewport, { x: x + offsetX, y: y + offsetY }));
+  });
+
+  // Window coordinates stay valid while the view moves under the finger.
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId(testID)
+        .enabled(!isLocked)
+        .minDistance(1)
+        .maxPointers(1)
+        .onBegin(({ absoluteX, absoluteY }) => touchOrigin.set({ x: absoluteX, y: absoluteY }))
+        .onStart(() => {
+          liftPx.set(withTiming(LIFT_PX, { duration: 120 }));
+          scheduleOnRN(startDrag);
+        })
+        .onUpdate(({ absoluteX, absoluteY }) =>
+          scheduleOnRN(moveTip, absoluteX - touchOrigin.get().x, absoluteY - touchOrigin.get().y),
+        )
+        .onFinalize(() => liftPx.set(withTiming(0, { duration: 120 }))),
+    [testID, isLocked, liftPx, touchOrigin, startDrag, moveTip],
+  );
+  const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -liftPx.get() }] }));
+
+  return (
+    <AnchoredOverlay coordinates={coordinates} anchor={TIP_ANCHOR} interaction="drag">
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          className="h-14 w-12 items-center justify-end"
+        >
+          <View className="absolute -bottom-0.5 h-1 w-2.5 rounded-full bg-input/70" />
+          <Animated.View style={liftStyle}>
+            <PinShape color={color} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </AnchoredOverlay>
+  );
+};

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { setPinPosition } from '@/actions/pin';
+import { t } from '@/i18n';
+import { usePinStore } from '@/stores/pin.store';
+
+import { DraggablePin } from './DraggablePin';
+
+export const PrimaryPin = (): ReactElement => (
+  <DraggablePin
+    testID="primary-pin"
+    coordinates={usePinStore((state) => state.primary)}
+    color="primaryPin"
+    label={t('map.pin')}
+    onDrag={setPinPosition}
+  />
+);

@@ -1,0 +1,85 @@
+import type { Feature, FeatureCollection } from 'geojson';
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from 'mapbox-gl';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Insets, ScreenPoint } from '@/domain/geodesy/map-camera';
+import type { BoundingBox, Coordinates } from '@/domain/types';
+import type { MapStyle } from '@/services/map.service';
+import type { CameraStore } from '@/stores/camera.store';
+
+/** An invisible layer above the base map. Rasters go below it and vectors above it, in any mounting order. */
+export const RASTER_CEILING_LAYER_ID = 'raster-ceiling';
+
+export const ORNAMENT_MARGIN = 8;
+export const MAX_PITCH_DEG = 60;
+
+export interface MapCanvasProps {
+  mapStyle: MapStyle;
+  cameraStore: CameraStore;
+  /** The edges that panels cover. The camera centers inside them, and the logo and credit stay clear of them. */
+  insets: Insets;
+  onPress?: (coordinates: Coordinates) => void;
+  onLongPress?: (coordinates: Coordinates) => void;
+  onStyleLoad?: () => void;
+  /** May be called repeatedly, and for single tiles after the style has loaded. */
+  onLoadError?: () => void;
+  onLoadingChange?: (isLoading: boolean) => void;
+  /** Overlays. */
+  children?: ReactNode;
+}
+
+export type OverlayLayer =
+  | Omit<CircleLayerSpecification, 'source'>
+  | Omit<FillLayerSpecification, 'source'>
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>;
+
+export interface VectorOverlayProps {
+  id: string;
+  /** Serialized on every change: keep moving shapes in a small overlay of their own. */
+  data: FeatureCollection;
+  /** Memoize this list. A new one rebuilds the layers. */
+  layers: OverlayLayer[];
+  /** Clusters points within this radius. */
+  clusterRadiusPx?: number;
+  onPressFeature?: (feature: Feature) => void;
+}
+
+export interface RasterOverlayProps {
+  id: string;
+  /** A file:// URI on a phone, and any URL on the web. The image is stretched linearly in Web Mercator. */
+  uri: string;
+  bounds: BoundingBox;
+  opacity: number;
+}
+
+export interface AnchoredOverlayProps {
+  coordinates: Coordinates;
+  /** The point of the child that sits on the coordinates, as fractions of its size. Defaults to its center. */
+  anchor?: ScreenPoint;
+  /** `drag` keeps the map still during gestures that start on the child. */
+  interaction: 'none' | 'press' | 'drag';
+  children: ReactElement;
+}
+
+export const CENTER_ANCHOR: ScreenPoint = { x: 0.5, y: 0.5 };
+
+type Corner = [lon: number, lat: number];
+
+/** Returns the corners clockwise from the top left. */
+export const getImageCorners = ([west, south, east, north]: BoundingBox): [
+  Corner,
+  Corner,
+  Corner,
+  Corner,
+] => [
+  [west, north],
+  [east, north],
+  [east, south],
+  [west, south],
+];

@@ -1,0 +1,17 @@
+import { isBodyUp } from '@/domain/astronomy/body-events';
+import { computePosition } from '@/domain/astronomy/position';
+import type { Body, TimedPosition } from '@/domain/types';
+import { useTimeStore } from '@/stores/time.store';
+
+import { useObserver } from './use-observer';
+
+export interface BodyPosition extends TimedPosition {
+  isUp: boolean;
+}
+
+/** Returns the position at the selected time. The caller re-renders on every frame of a scrub: keep it small. */
+export const useBodyPosition = (body: Body): BodyPosition => {
+  const observer = useObserver();
+  const timeMs = useTimeStore((state) => state.selectedTimeMs);
+  return { ...computePosition(body, observer, timeMs), isUp: isBodyUp(body, observer, timeMs) };
+};

@@ -1,0 +1,26 @@
+export const astronomy = {
+  body: { sun: 'Sun', moon: 'Moon', galacticCenter: 'Galactic centre' },
+  rise: { sun: 'Sunrise', moon: 'Moonrise', galacticCenter: 'Core rises' },
+  set: { sun: 'Sunset', moon: 'Moonset', galacticCenter: 'Core sets' },
+  transit: 'Transit',
+  horizonState: { alwaysUp: 'always up', alwaysDown: 'always down' },
+  period: {
+    golden: 'Golden hour',
+    civil: 'Civil twilight',
+    nautical: 'Nautical twilight',
+    astronomical: 'Astronomical twilight',
+  },
+  shortPeriod: { golden: 'Golden hour', civil: 'Civil', nautical: 'Nautical', astronomical: 'Astronomical' },
+  light: { day: 'Daylight', goldenHour: 'Golden hour', twilight: 'Twilight', night: 'Night' },
+  phase: {
+    newMoon: 'New moon',
+    waxingCrescent: 'Waxing crescent',
+    firstQuarter: 'First quarter',
+    waxingGibbous: 'Waxing gibbous',
+    fullMoon: 'Full moon',
+    waningGibbous: 'Waning gibbous',
+    lastQuarter: 'Last quarter',
+    waningCrescent: 'Waning crescent',
+  },
+  illumination: '%{percent}% lit',
+};

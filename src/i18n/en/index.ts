@@ -1,0 +1,5 @@
+export { astronomy } from './astronomy';
+export { common } from './common';
+export { details } from './details';
+export { map } from './map';
+export { settings } from './settings';

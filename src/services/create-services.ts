@@ -1,0 +1,25 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { findLargestTown } from '@/domain/places/nearest-town';
+import type { Town } from '@/domain/places/town-table';
+import { createStorage } from '@/storage/storage';
+
+import type { AppConfig } from './app-config';
+import { createConnectivityService } from './connectivity.service';
+import { createDeviceService } from './device.service';
+import { createMapService } from './map.service';
+import type { Services } from './services';
+
+const GREENWICH: Town = { name: 'Greenwich', lat: 51.4779, lon: -0.0015 };
+
+export const createServices = (config: AppConfig): Services => {
+  const device = createDeviceService();
+  const storage = createStorage(() => openDatabaseAsync('ridgelight.db'));
+  return {
+    ...storage,
+    connectivity: createConnectivityService(),
+    device,
+    getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
+    map: createMapService(config.mapboxToken),
+  };
+};

@@ -1,0 +1,30 @@
+import type { StyleSpecification } from 'mapbox-gl';
+
+import { initializeMapRenderer } from './map-renderer';
+import type { WebRendererLoader } from './web-renderer';
+
+/** A style URL, or a style document. */
+export type MapStyle = string | StyleSpecification;
+
+export type BaseStyleId = 'streets' | 'satellite' | 'hybrid' | 'light' | 'outdoors' | 'dark';
+
+export interface MapService {
+  /** Null when there is no tile provider, as with a missing token. */
+  styleUrls: Record<BaseStyleId, string> | null;
+  /** Null on a phone, and on the web without a token. */
+  loadWebRenderer: WebRendererLoader | null;
+}
+
+const MAPBOX_STYLE_URLS: Record<BaseStyleId, string> = {
+  streets: 'mapbox://styles/mapbox/streets-v12',
+  satellite: 'mapbox://styles/mapbox/satellite-v9',
+  hybrid: 'mapbox://styles/mapbox/satellite-streets-v12',
+  light: 'mapbox://styles/mapbox/light-v11',
+  outdoors: 'mapbox://styles/mapbox/outdoors-v12',
+  dark: 'mapbox://styles/mapbox/dark-v11',
+};
+
+export const createMapService = (mapboxToken: string | null): MapService => ({
+  styleUrls: mapboxToken ? MAPBOX_STYLE_URLS : null,
+  loadWebRenderer: initializeMapRenderer(mapboxToken),
+});

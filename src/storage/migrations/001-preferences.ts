@@ -1,0 +1,6 @@
+export const PREFERENCES_MIGRATION = `
+  CREATE TABLE preferences (
+    key TEXT PRIMARY KEY,
+    json TEXT NOT NULL
+  ) STRICT;
+`;

@@ -1,0 +1,4 @@
+import { PREFERENCES_MIGRATION } from './001-preferences';
+
+/** Migration N is at index N − 1. A released migration never changes: append a new one. */
+export const MIGRATIONS: string[] = [PREFERENCES_MIGRATION];

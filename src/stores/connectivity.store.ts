@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+
+interface ConnectivityState {
+  isOnline: boolean;
+}
+
+export const useConnectivityStore = create<ConnectivityState>(() => ({ isOnline: true }));

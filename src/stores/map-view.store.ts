@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+
+import type { ScreenRect } from '@/domain/geodesy/map-camera';
+import type { Body } from '@/domain/types';
+
+interface MapViewState {
+  isFineScrubbing: boolean;
+  detailsBody: Body;
+  /** Floating controls by identifier, relative to the map's clear area. Map labels avoid them. */
+  controlRects: Record<string, ScreenRect>;
+}
+
+export const useMapViewStore = create<MapViewState>(() => ({
+  isFineScrubbing: false,
+  detailsBody: 'sun',
+  controlRects: {},
+}));
+
+export const setControlRect = (id: string, rect: ScreenRect): void =>
+  useMapViewStore.setState(({ controlRects }) => ({ controlRects: { ...controlRects, [id]: rect } }));

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+import type { Coordinates } from '@/domain/types';
+
+export interface PinState {
+  primary: Coordinates;
+  /** The name of the place that the pin was sent to. Null once the pin is moved by hand. */
+  placeName: string | null;
+  secondary: Coordinates | null;
+  timeZoneId: string;
+}
+
+export const usePinStore = create<PinState>(() => ({
+  primary: { lat: 0, lon: 0 },
+  placeName: null,
+  secondary: null,
+  timeZoneId: 'Etc/GMT',
+}));

@@ -1,0 +1,11 @@
+export const createEmitter = () => {
+  const listeners = new Set();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (...values) => [...listeners].forEach((listener) => listener(...values)),
+    getListenerCount: () => listeners.size,
+  };
+};
