@@ -1,0 +1,1 @@
+export { PlanLinkScreen as default } from '@/screens/plan-link/PlanLinkScreen';

@@ -1,0 +1,20 @@
+import { readAppConfig } from '@/services/app-config';
+import { createServices } from '@/services/create-services';
+import type { Services } from '@/services/services';
+
+import { createSampleMapService } from './sample-map/sample-map.service';
+import { getStandInUrl } from './stand-in-url';
+
+const LAUREBINA = { name: 'Laurebina', lat: 28.0925, lon: 85.3799 };
+
+/** The real services, with stand-ins for those that need an account or a network. */
+export const createDevServices = (): Services => {
+  const standInUrl = getStandInUrl();
+  const config = readAppConfig();
+  const services = createServices(config);
+  return {
+    ...services,
+    getInitialPlace: () => LAUREBINA,
+    map: config.mapboxToken ? services.map : createSampleMapService(standInUrl),
+  };
+};

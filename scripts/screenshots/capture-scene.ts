@@ -1,0 +1,82 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Browser, Page } from 'playwright-core';
+
+import type { Scene } from './scene';
+
+export const DEVICES = {
+  phone: { width: 390, height: 844, scale: 2, safeArea: { top: 47, bottom: 34 } },
+  small: { width: 320, height: 568, scale: 2, safeArea: { top: 20 } },
+  landscape: { width: 844, height: 390, scale: 2, safeArea: { left: 47, right: 47, bottom: 21 } },
+  desktop: { width: 1440, height: 900, scale: 1, safeArea: {} },
+};
+
+export type Device = (typeof DEVICES)[keyof typeof DEVICES];
+
+const DEFAULT_NOW = '2027-05-19T10:20:00Z';
+const FIRST_BUNDLE_TIMEOUT_MS = 400_000;
+const SETTLE_DURATION_MS = 1500;
+
+/** Notices from the software GPU and from libraries' own code, which the app cannot act on. */
+const IGNORED_MESSAGES =
+  /GL Driver Message|props\.pointerEvents is deprecated|"shadow\*" style props|`useNativeDriver` is not supported/;
+
+const dismissHints = async (page: Page): Promise<void> => {
+  const button = page.getByRole('button', { name: 'Dismiss' }).first();
+  while (await button.isVisible()) await button.dispatchEvent('click');
+};
+
+const findAccessibilityProblems = async (page: Page): Promise<string[]> => {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `axe ${id}: ${nodes[0]?.html.slice(0, 240)}`);
+};
+
+interface CaptureOptions {
+  browser: Browser;
+  appUrl: string;
+  device: Device;
+  outputPath: string;
+  checksAccessibility: boolean;
+}
+
+/** Saves the scene's picture, and returns its console errors, warnings and serious accessibility findings. */
+export const captureScene = async (
+  scene: Scene,
+  { browser, appUrl, device, outputPath, checksAccessibility }: CaptureOptions,
+): Promise<string[]> => {
+  const context = await browser.newContext({
+    viewport: device,
+    deviceScaleFactor: device.scale,
+    locale: 'en-GB',
+    colorScheme: 'dark',
+  });
+  const page = await context.newPage();
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on(
+    'console',
+    (message) => ['error', 'warning'].includes(message.type()) && problems.push(message.text()),
+  );
+
+  try {
+    await (
+      await context.newCDPSession(page)
+    ).send('Emulation.setSafeAreaInsetsOverride', { insets: device.safeArea });
+    await page.clock.setSystemTime(scene.now ?? DEFAULT_NOW);
+    await page.goto(`${appUrl}${scene.path ?? '/'}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+    await page.getByRole('button').first().waitFor({ timeout: 90_000 });
+    await page.waitForLoadState('networkidle');
+    if (!scene.keepsHints) await dismissHints(page);
+    await scene.prepare?.(page);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+  } catch (error) {
+    problems.push(String(error));
+  }
+  await page.screenshot({ path: outputPath, timeout: 90_000 });
+  if (checksAccessibility) problems.push(...(await findAccessibilityProblems(page)));
+  await context.close();
+  return [...new Set(problems)].filter(
+    (problem) => !IGNORED_MESSAGES.test(problem) && !scene.expectedErrors?.test(problem),
+  );
+};

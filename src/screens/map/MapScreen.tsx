@@ -1,0 +1,22 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import type { Insets } from '@/domain/geodesy/map-camera';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+
+import { MapControls } from './controls/MapControls';
+import { PortraitPanels } from './layout/PortraitPanels';
+import { WidePanels } from './layout/WidePanels';
+import { PlannerMap } from './PlannerMap';
+
+export const MapScreen = (): ReactElement => {
+  const [insets, setInsets] = useState<Insets | null>(null);
+  const Panels = useIsWideLayout() ? WidePanels : PortraitPanels;
+  return (
+    <View className="flex-1 overflow-hidden bg-screen">
+      {insets && <PlannerMap insets={insets} />}
+      {insets && <MapControls insets={insets} />}
+      <Panels onInsetsChange={setInsets} />
+    </View>
+  );
+};

@@ -1,0 +1,37 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useElementSize } from '@/hooks/use-element-size';
+
+import { TopBar } from '../top-bar/TopBar';
+import type { PanelsProps } from './panels-props';
+import { TimelineSheet } from './TimelineSheet';
+
+const SHEET_GAP = 8;
+
+export const PortraitPanels = ({ onInsetsChange }: PanelsProps): ReactElement => {
+  const safeArea = useSafeAreaInsets();
+  const [{ height: top }, handleTopBarLayout] = useElementSize({ width: 0, height: safeArea.top + 112 });
+  const [bottom, setBottom] = useState(196);
+
+  useEffect(() => onInsetsChange({ top, right: 0, bottom, left: 0 }), [onInsetsChange, top, bottom]);
+
+  return (
+    <>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 top-0 px-3"
+        style={{ paddingTop: safeArea.top + 8 }}
+        onLayout={handleTopBarLayout}
+      >
+        <TopBar />
+      </View>
+      <TimelineSheet
+        topInset={top + SHEET_GAP}
+        collapsedHeight={bottom}
+        onCollapsedHeightChange={setBottom}
+      />
+    </>
+  );
+};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { selectTime } from '@/actions/time';
+import { AppText } from '@/components/controls/AppText';
+import { AnchoredOverlay } from '@/components/map/AnchoredOverlay';
+import { useCamera } from '@/components/map/camera-context';
+import { computeDestination } from '@/domain/geodesy/geodesic';
+import { computeMetersPerPixel } from '@/domain/geodesy/map-camera';
+import { useFormatter } from '@/hooks/use-formatter';
+import { usePalette } from '@/hooks/use-palette';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/i18n';
+import { useMapViewStore } from '@/stores/map-view.store';
+import { usePinStore } from '@/stores/pin.store';
+
+import { useHorizonEvents } from '../use-map-bodies';
+import { layOutLabels } from './label-layout';
+
+/** The time of each rise and set, on its line. A tap selects that time. */
+export const EventLabels = (): ReactElement => {
+  const palette = usePalette();
+  const { formatTime } = useFormatter();
+  const labelWidthPx = useServices().device.uses24HourClock ? 52 : 72;
+  const pin = usePinStore((state) => state.primary);
+  const controlRects = Object.values(useMapViewStore((state) => state.controlRects));
+  const events = useHorizonEvents().flatMap(({ position, ...event }) =>
+    position ? [{ ...event, ...position }] : [],
+  );
+  const azimuthsDeg = events.map(({ azimuthDeg }) => azimuthDeg);
+  const radiiPx = useCamera(
+    useShallow(({ camera, viewport }) =>
+      layOutLabels({ pin, azimuthsDeg, labelWidthPx, camera, viewport, controlRects }),
+    ),
+  );
+  const metersPerPixel = useCamera(({ camera }) => computeMetersPerPixel(pin.lat, camera.zoom));
+
+  return (
+    <>
+      {events.map(({ key, label, color, azimuthDeg, timeMs }, index) => {
+        const radiusPx = radiiPx[index];
+        if (!radiusPx) return null;
+        return (
+          <AnchoredOverlay
+            key={key}
+            coordinates={computeDestination(pin, azimuthDeg, radiusPx * metersPerPixel)}
+            interaction="press"
+          >
+            <Pressable
+              role="button"
+              aria-label={t('map.goToEvent', { event: label, time: formatTime(timeMs) })}
+              onPress={() => selectTime(timeMs)}
+              className="h-11 justify-center active:opacity-70"
+            >
+              <View
+                className="h-6 items-center justify-center rounded-full border bg-surface"
+                style={{ width: labelWidthPx, borderColor: palette[color] }}
+              >
+                <AppText variant="caption" color={color} allowFontScaling={false}>
+                  {formatTime(timeMs)}
+                </AppText>
+              </View>
+            </Pressable>
+          </AnchoredOverlay>
+        );
+      })}
+    </>
+  );
+};

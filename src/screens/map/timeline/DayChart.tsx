@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+
+import { toSvgPath } from '@/helpers/svg-path';
+import { useDayPlan } from '@/hooks/use-day-plan';
+import { useFormatter } from '@/hooks/use-formatter';
+import { usePalette } from '@/hooks/use-palette';
+import { usePinStore } from '@/stores/pin.store';
+import { FONT_FAMILIES } from '@/theme/typography';
+
+import { useMapBodies } from '../use-map-bodies';
+import { LightBands } from './LightBands';
+import { CHART_HEIGHT, getAltitudeY, getHourTicksMs, getTimeX, HORIZON_Y } from './timeline-scale';
+
+interface DayChartProps {
+  width: number;
+}
+
+/** The parts of the timeline that do not move with the selected time: bands, curves and hour labels. */
+export const DayChart = ({ width }: DayChartProps): ReactElement => {
+  const palette = usePalette();
+  const { formatHour } = useFormatter();
+  const timeZoneId = usePinStore((state) => state.timeZoneId);
+  const bodies = useMapBodies();
+  const plan = useDayPlan();
+  const getX = (timeMs: number): number => getTimeX(timeMs, plan.range, width);
+
+  return (
+    <View aria-hidden>
+      <View className="overflow-hidden rounded-control">
+        <Svg width={width} height={CHART_HEIGHT}>
+          <LightBands lightPeriods={plan.lightPeriods} range={plan.range} width={width} />
+          <Rect
+            y={HORIZON_Y}
+            width={width}
+            height={CHART_HEIGHT - HORIZON_Y}
+            fill={palette.input}
+            opacity={0.38}
+          />
+          <Line
+            x2={width}
+            y1={HORIZON_Y}
+            y2={HORIZON_Y}
+            stroke={palette.primary}
+            strokeOpacity={0.45}
+            strokeDasharray="3 4"
+          />
+          {[...bodies].reverse().map((body) => (
+            <Path
+              key={body}
+              d={toSvgPath(
+                plan[body].path.map(({ timeMs, altitudeDeg }) => ({
+                  x: getX(timeMs),
+                  y: getAltitudeY(altitudeDeg),
+                })),
+              )}
+              fill="none"
+              stroke={palette[body]}
+              strokeWidth={2}
+              strokeLinejoin="round"
+            />
+          ))}
+        </Svg>
+      </View>
+      <Svg width={width} height={20}>
+        {getHourTicksMs(plan.range, timeZoneId).map((timeMs) => (
+          <SvgText
+            key={timeMs}
+            x={getX(timeMs)}
+            y={16}
+            textAnchor="middle"
+            fontSize={11}
+            fontFamily={FONT_FAMILIES.medium}
+            fill={palette.secondary}
+          >
+            {formatHour(timeMs).replace(' ', '')}
+          </SvgText>
+        ))}
+      </Svg>
+    </View>
+  );
+};

@@ -1,0 +1,71 @@
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { selectTime } from '@/actions/time';
+import { clamp } from '@/domain/math/numbers';
+import { MINUTE_MS, roundToMinute } from '@/domain/time/durations';
+import { useDayPlan } from '@/hooks/use-day-plan';
+import { useLatestCallback } from '@/hooks/use-latest-callback';
+import { useServices } from '@/hooks/use-services';
+import { useTimeStore } from '@/stores/time.store';
+
+import { useHorizonEvents } from '../use-map-bodies';
+import { DayChart } from './DayChart';
+import { TimeCursor } from './TimeCursor';
+import { getTimeAtX, getTimeX } from './timeline-scale';
+import { TimeSlider } from './TimeSlider';
+
+const SNAP_DISTANCE_PX = 2;
+
+interface DayScrubberProps {
+  width: number;
+}
+
+/** The whole day. A drag or a tap selects a minute, and snaps to a rise or set under the finger. */
+export const DayScrubber = ({ width }: DayScrubberProps): ReactElement => {
+  const { device } = useServices();
+  const { range } = useDayPlan();
+  const events = useHorizonEvents();
+  const dragX = useSharedValue<number | null>(null);
+
+  const scrubTo = useLatestCallback((x: number) => {
+    const snappedTimeMs = events.find(
+      ({ position }) => position && Math.abs(getTimeX(position.timeMs, range, width) - x) <= SNAP_DISTANCE_PX,
+    )?.position?.timeMs;
+    if (snappedTimeMs !== undefined && snappedTimeMs !== useTimeStore.getState().selectedTimeMs)
+      device.playSelectionHaptic();
+    selectTime(
+      snappedTimeMs ?? Math.min(roundToMinute(getTimeAtX(x, range, width)), range.endMs - MINUTE_MS),
+    );
+  });
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .withTestId('day-scrubber')
+      .activeOffsetX([-2, 2])
+      .failOffsetY([-12, 12])
+      .onUpdate(({ x }) => {
+        dragX.set(clamp(x, 0, width));
+        scheduleOnRN(scrubTo, x);
+      })
+      .onFinalize(() => dragX.set(null));
+    const tap = Gesture.Tap()
+      .maxDistance(8)
+      .onEnd(({ x }) => scheduleOnRN(scrubTo, x));
+    return Gesture.Race(pan, tap);
+  }, [dragX, scrubTo, width]);
+
+  return (
+    <TimeSlider range={range} stepMinuteCount={15}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>
+          <DayChart width={width} />
+          <TimeCursor range={range} width={width} dragX={dragX} />
+        </View>
+      </GestureDetector>
+    </TimeSlider>
+  );
+};

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/controls/AppText';
+import { Icon, type IconName } from '@/components/controls/Icon';
+import type { Body } from '@/domain/types';
+import { formatAltitude } from '@/helpers/format-angle';
+import { useBodyPosition } from '@/hooks/use-body-position';
+import { useFormatter } from '@/hooks/use-formatter';
+import { t } from '@/i18n';
+
+const BODY_ICONS: Record<Body, IconName> = {
+  sun: 'white-balance-sunny',
+  moon: 'moon-waning-crescent',
+  galacticCenter: 'creation',
+};
+
+interface PositionReadoutProps {
+  body: Body;
+  hasName: boolean;
+}
+
+/** A body's azimuth and altitude at the selected time. */
+export const PositionReadout = ({ body, hasName }: PositionReadoutProps): ReactElement => {
+  const { azimuthDeg, altitudeDeg, isUp } = useBodyPosition(body);
+  const name = t(`astronomy.body.${body}`);
+  const position = `${useFormatter().formatAzimuth(azimuthDeg)} · ${formatAltitude(altitudeDeg)}`;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name} ${position}`}
+      className="shrink flex-row items-center gap-1"
+    >
+      <Icon name={BODY_ICONS[body]} size={14} color={body} />
+      {hasName && (
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.1} className="pr-1">
+          {name}
+        </AppText>
+      )}
+      <AppText
+        variant="caption"
+        color={isUp ? 'primary' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {position}
+      </AppText>
+    </View>
+  );
+};

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/controls/IconButton';
+import { t } from '@/i18n';
+
+import { DateTimeRow } from './DateTimeRow';
+import { PlaceSummary } from './PlaceSummary';
+
+export const TopBar = (): ReactElement => (
+  <View className="rounded-2xl border border-raised bg-surface/95">
+    <View className="flex-row items-center border-b border-raised pr-1">
+      <PlaceSummary />
+      <IconButton icon="cog-outline" label={t('map.openSettings')} onPress={() => router.push('/settings')} />
+    </View>
+    <DateTimeRow />
+  </View>
+);

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/controls/Section';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { t } from '@/i18n';
+import { updateSettings, useSettingsStore } from '@/stores/settings.store';
+
+import { CalculationSettings } from './CalculationSettings';
+import { TimelineBandSettings } from './TimelineBandSettings';
+
+export const SettingsScreen = (): ReactElement => {
+  const units = useSettingsStore((state) => state.units);
+  return (
+    <Screen kind="pushed" title={t('settings.title')}>
+      <ScreenScrollView>
+        <Section title={t('settings.units.title')}>
+          <SegmentedControl
+            options={[
+              { value: 'metric', label: t('settings.units.metric') },
+              { value: 'imperial', label: t('settings.units.imperial') },
+            ]}
+            value={units}
+            onChange={(value) => updateSettings({ units: value })}
+          />
+        </Section>
+        <CalculationSettings />
+        <TimelineBandSettings />
+      </ScreenScrollView>
+    </Screen>
+  );
+};

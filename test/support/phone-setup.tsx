@@ -1,0 +1,55 @@
+import '@rnmapbox/maps/setup-jest';
+
+import { NativeModules } from 'react-native';
+
+import { resetStores } from './store-registry';
+
+// The native modules export these event types, and the library's own mock lacks them.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  MapLoadingError: 'MapLoadingError',
+  CameraChanged: 'CameraChanged',
+});
+
+jest.mock('zustand', () => jest.requireActual('./store-registry').trackedZustand);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('./reanimated-mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `ridgelight://${path}`,
+  resolveScheme: () => 'ridgelight',
+}));
+
+// require.context is a Metro feature.
+jest.mock('@/route-context', () => ({
+  routeContext: jest
+    .requireActual('expo-router/build/testing-library/require-context-ponyfill')
+    .default(`${__dirname}/../../app`),
+}));
+
+let consoleError;
+
+beforeEach(() => {
+  resetStores();
+  consoleError = jest.spyOn(console, 'error');
+});
+
+// A console error, such as a React warning, fails the test that caused it.
+afterEach(() => {
+  const messages = consoleError.mock.calls.map(([message]) => String(message));
+  consoleError.mockRestore();
+  expect(messages).toEqual([]);
+});
