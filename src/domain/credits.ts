@@ -1,0 +1,30 @@
+export interface Credit {
+  subject: string;
+  source: string;
+  license: string;
+}
+
+/** The sources of bundled data and models. The About screen shows this list. */
+export const CREDITS: Credit[] = [
+  { subject: 'Sun and moon positions', source: 'Astronomy Engine by Don Cross', license: 'MIT' },
+  {
+    subject: 'Time zone boundaries',
+    source: 'timezone-boundary-builder through geo-tz, © OpenStreetMap contributors',
+    license: 'ODbL',
+  },
+  {
+    subject: 'Time zone rules',
+    source: 'IANA Time Zone Database through moment-timezone',
+    license: 'Public domain',
+  },
+  {
+    subject: 'Magnetic declination',
+    source: 'World Magnetic Model 2025 by NOAA NCEI and the British Geological Survey',
+    license: 'Public domain',
+  },
+  { subject: 'Place names', source: 'GeoNames', license: 'CC BY 4.0' },
+  { subject: 'World outline', source: 'Natural Earth', license: 'Public domain' },
+  { subject: 'Moon photograph', source: 'Clementine mosaic by NASA and USGS', license: 'Public domain' },
+  { subject: 'Typeface', source: 'Inter by Rasmus Andersson', license: 'SIL OFL 1.1' },
+  { subject: 'Icons', source: 'Material Design Icons by Pictogrammers', license: 'Apache 2.0' },
+];
