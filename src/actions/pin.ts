@@ -6,6 +6,7 @@ import type { Coordinates } from '@/domain/types';
 import type { Unsubscribe } from '@/services/device.service';
 import type { Services } from '@/services/services';
 import { mainCameraStore } from '@/stores/camera.store';
+import { getHomeLocation } from '@/stores/locations.store';
 import { usePinStore } from '@/stores/pin.store';
 
 import { persistPreference } from './persist-preference';
@@ -44,7 +45,7 @@ export const startPin = async (
     setPinPosition(stored.primary, stored.placeName);
     usePinStore.setState({ secondary: stored.secondary });
   } else {
-    const place = services.getInitialPlace();
+    const place = getHomeLocation() ?? services.getInitialPlace();
     setPinPosition(place, place.name);
   }
   centerMapOnPin();

@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { migrateDatabase } from '@/storage/migrate';
 
 import { startConnectivity } from './connectivity';
+import { loadLocations } from './locations';
 import { startPin } from './pin';
 import { startSettings } from './settings';
 import { startTime } from './time';
@@ -11,7 +12,7 @@ import { startTime } from './time';
 type StartupStep = (services: Services) => Promise<Unsubscribe | void> | Unsubscribe;
 
 /** The steps run in this order, before the first screen renders. */
-const STARTUP_STEPS: StartupStep[] = [startSettings, startConnectivity, startPin, startTime];
+const STARTUP_STEPS: StartupStep[] = [startSettings, startConnectivity, loadLocations, startPin, startTime];
 
 export const startApp = async (services: Services): Promise<Unsubscribe> => {
   const subscriptions: (Unsubscribe | void)[] = [];

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import { findLargestTown } from '@/domain/places/nearest-town';
@@ -18,6 +19,7 @@ export const createServices = (config: AppConfig): Services => {
   return {
     ...storage,
     connectivity: createConnectivityService(),
+    createUuid: randomUUID,
     device,
     getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
     map: createMapService(config.mapboxToken),

@@ -8,6 +8,7 @@ import type { MapService } from './map.service';
 /** Every device and network boundary. A capability that the platform lacks is null. */
 export interface Services extends Storage {
   connectivity: ConnectivityService;
+  createUuid: () => string;
   device: DeviceService;
   /** Where the first launch opens. */
   getInitialPlace: () => Town;

@@ -1,8 +1,10 @@
 import { createDatabase, type Database, type SqlConnection } from './database';
+import { createLocationRepository, type LocationRepository } from './location.repository';
 import { createPreferenceRepository, type PreferenceRepository } from './preference.repository';
 
 export interface Storage {
   database: Database;
+  locationRepository: LocationRepository;
   preferenceRepository: PreferenceRepository;
 }
 
@@ -10,6 +12,7 @@ export const createStorage = (openConnection: () => Promise<SqlConnection>): Sto
   const database = createDatabase(openConnection);
   return {
     database,
+    locationRepository: createLocationRepository(database),
     preferenceRepository: createPreferenceRepository(database),
   };
 };

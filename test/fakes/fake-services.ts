@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createMapService } from '@/services/map.service';
 import { createStorage } from '@/storage/storage';
 
@@ -9,6 +11,7 @@ import { openTestConnection } from './sqlite';
 export const createFakeServices = (overrides = {}) => ({
   ...createStorage(openTestConnection),
   connectivity: createFakeConnectivity(),
+  createUuid: randomUUID,
   device: createFakeDevice(),
   getInitialPlace: () => ({ name: 'London', lat: 51.5, lon: -0.13 }),
   map: createMapService('pk.test'),

@@ -51,3 +51,6 @@ export interface Location extends LocationContent {
   id: string;
   syncState: SyncState;
 }
+
+/** A location before storage has assigned its sync state. */
+export type UnsavedLocation = Omit<Location, 'syncState'>;

@@ -1,0 +1,97 @@
+import { applyDraft, createLocation } from '@/domain/locations/apply-draft';
+import { type Location, type LocationDraft, locationDraftSchema } from '@/domain/locations/location';
+import { t } from '@/i18n';
+import type { Services } from '@/services/services';
+import type { OwnerAccountId } from '@/storage/location.repository';
+import { getHomeLocation, getLocation, mergeLocations, useLocationsStore } from '@/stores/locations.store';
+
+import { showToast } from './toast';
+
+export type LocationServices = Pick<Services, 'locationRepository' | 'createUuid'>;
+
+type LocationWrite = (owner: OwnerAccountId) => Promise<Location[]>;
+
+const getOwner = (): OwnerAccountId => useLocationsStore.getState().ownerAccountId;
+
+/** Replaces the list with the stored rows of the current owner. */
+export const loadLocations = async ({
+  locationRepository,
+}: Pick<Services, 'locationRepository'>): Promise<void> => {
+  const owner = getOwner();
+  const locations = await locationRepository.listLocations(owner);
+  if (owner === getOwner()) useLocationsStore.setState({ locations });
+};
+
+/** Every local write goes through here. The list changes only after the transaction has committed. */
+export const commitLocationWrite = async (write: LocationWrite): Promise<Location[]> => {
+  const owner = getOwner();
+  const changed = await write(owner);
+  if (owner === getOwner()) mergeLocations(changed);
+  return changed;
+};
+
+/** Resolves to the first changed row, or to null after reporting a failure. */
+const commitOrReport = async (write: LocationWrite): Promise<Location | null> => {
+  try {
+    return (await commitLocationWrite(write))[0] ?? null;
+  } catch {
+    showToast({
+      kind: 'error',
+      title: t('locations.writeFailure.title'),
+      message: t('locations.writeFailure.message'),
+    });
+    return null;
+  }
+};
+
+/** Saves a new location. Resolves to null after reporting a failure. */
+export const saveLocation = (
+  { locationRepository, createUuid }: LocationServices,
+  draft: LocationDraft,
+): Promise<Location | null> => {
+  const location = createLocation(locationDraftSchema.parse(draft), createUuid(), new Date().toISOString());
+  return commitOrReport((owner) => locationRepository.writeLocations(owner, [location]));
+};
+
+/** Also restores a location that was deleted meanwhile. Resolves to null after reporting a failure. */
+export const updateLocation = (
+  { locationRepository }: Pick<Services, 'locationRepository'>,
+  location: Location,
+  draft: LocationDraft,
+): Promise<Location | null> => {
+  const current = getLocation(location.id) ?? location;
+  const updated = applyDraft(current, locationDraftSchema.parse(draft), new Date().toISOString());
+  return commitOrReport((owner) => locationRepository.writeLocations(owner, [updated]));
+};
+
+/** Deletes softly and offers undo. Resolves to whether the location was deleted. */
+export const deleteLocation = async (
+  services: Pick<Services, 'locationRepository'>,
+  location: Location,
+): Promise<boolean> => {
+  const deletingOwner = getOwner();
+  const deleted = await commitOrReport((owner) =>
+    services.locationRepository.markLocationDeleted(owner, location.id, new Date().toISOString()),
+  );
+  if (!deleted) return false;
+
+  const restoreLocation = (): void => {
+    if (deletingOwner !== getOwner()) return;
+    void updateLocation(services, deleted, { ...deleted, isHome: location.isHome && !getHomeLocation() });
+  };
+  showToast({
+    kind: 'info',
+    title: t('locations.deleted', { name: deleted.name }),
+    action: { label: t('common.undo'), onPress: restoreLocation },
+  });
+  return true;
+};
+
+/** Stores the elevation that was looked up for `lat` and `lon`, unless the location has moved since. */
+export const storeLocationElevation = async (
+  { locationRepository }: Pick<Services, 'locationRepository'>,
+  location: Pick<Location, 'id' | 'lat' | 'lon'>,
+  elevationM: number,
+): Promise<void> => {
+  await commitOrReport((owner) => locationRepository.writeElevation(owner, location, elevationM));
+};

@@ -1,0 +1,112 @@
+import type { Location, UnsavedLocation } from '@/domain/locations/location';
+
+import type { Database, SqlConnection, SqlValue } from './database';
+import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
+
+/** The signed-in account, or null for the rows that belong to no account. */
+export type OwnerAccountId = string | null;
+
+/** Each write is one transaction, and resolves to the rows that it changed, deleted ones included. */
+export interface LocationRepository {
+  listLocations: (owner: OwnerAccountId) => Promise<Location[]>;
+  /** Inserts or overwrites by id. A home among `locations` replaces the previous home. */
+  writeLocations: (owner: OwnerAccountId, locations: UnsavedLocation[]) => Promise<Location[]>;
+  markLocationDeleted: (owner: OwnerAccountId, id: string, deletedAt: string) => Promise<Location[]>;
+  /** Changes nothing when the location has moved away from `lat` and `lon`. */
+  writeElevation: (
+    owner: OwnerAccountId,
+    location: Pick<Location, 'id' | 'lat' | 'lon'>,
+    elevationM: number,
+  ) => Promise<Location[]>;
+}
+
+const ROWS_PER_STATEMENT = 200;
+
+const RECORD_LOCAL_EDIT = `
+  edit_count = edit_count + 1, sync_state = iif(owner_account_id IS NULL, 'local', 'pending')`;
+
+const createUpsertSql = (rowCount: number): string => `
+  INSERT INTO locations (
+    id, name, lat, lon, elevation_m, time_zone_id, notes, is_home, created_at, updated_at, deleted_at,
+    owner_account_id, sync_state, edit_count
+  )
+  VALUES ${Array(rowCount).fill('(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 1)').join(', ')}
+  ON CONFLICT DO UPDATE SET
+    name = excluded.name, lat = excluded.lat, lon = excluded.lon, elevation_m = excluded.elevation_m,
+    time_zone_id = excluded.time_zone_id, notes = excluded.notes, is_home = excluded.is_home,
+    updated_at = excluded.updated_at, deleted_at = excluded.deleted_at, ${RECORD_LOCAL_EDIT}`;
+
+const toUpsertValues = (owner: OwnerAccountId, location: UnsavedLocation): SqlValue[] => [
+  location.id,
+  location.name,
+  location.lat,
+  location.lon,
+  location.elevationM,
+  location.timeZoneId,
+  location.notes,
+  Number(location.isHome),
+  location.createdAt,
+  location.updatedAt,
+  location.deletedAt,
+  owner,
+  owner === null ? 'local' : 'pending',
+];
+
+const runWrite = async (connection: SqlConnection, sql: string, values: SqlValue[]): Promise<Location[]> =>
+  (await connection.getAllAsync<LocationRow>(`${sql} RETURNING ${LOCATION_COLUMNS}`, values)).map(toLocation);
+
+const clearOtherHomes = (
+  connection: SqlConnection,
+  owner: OwnerAccountId,
+  home: UnsavedLocation,
+): Promise<Location[]> =>
+  runWrite(
+    connection,
+    `UPDATE locations SET is_home = 0, ${RECORD_LOCAL_EDIT}
+     WHERE is_home = 1 AND id != ? AND owner_account_id IS ?`,
+    [home.id, owner],
+  );
+
+export const createLocationRepository = (database: Database): LocationRepository => ({
+  listLocations: async (owner) => {
+    const rows = await database.query<LocationRow>(
+      `SELECT ${LOCATION_COLUMNS} FROM locations WHERE deleted_at IS NULL AND owner_account_id IS ?`,
+      [owner],
+    );
+    return rows.map(toLocation);
+  },
+
+  writeLocations: (owner, locations) =>
+    database.runTransaction(async (connection) => {
+      const changed: Location[] = [];
+      for (let start = 0; start < locations.length; start += ROWS_PER_STATEMENT) {
+        const batch = locations.slice(start, start + ROWS_PER_STATEMENT);
+        const values = batch.flatMap((location) => toUpsertValues(owner, location));
+        changed.push(...(await runWrite(connection, createUpsertSql(batch.length), values)));
+      }
+      const home = locations.find((location) => location.isHome);
+      if (home) changed.push(...(await clearOtherHomes(connection, owner, home)));
+      return changed;
+    }),
+
+  markLocationDeleted: (owner, id, deletedAt) =>
+    database.runTransaction((connection) =>
+      runWrite(
+        connection,
+        `UPDATE locations SET deleted_at = ?, updated_at = ?, is_home = 0, ${RECORD_LOCAL_EDIT}
+         WHERE id = ? AND owner_account_id IS ?`,
+        [deletedAt, deletedAt, id, owner],
+      ),
+    ),
+
+  // The elevation is derived, so updated_at stays: it must not win a conflict against a real edit.
+  writeElevation: (owner, { id, lat, lon }, elevationM) =>
+    database.runTransaction((connection) =>
+      runWrite(
+        connection,
+        `UPDATE locations SET elevation_m = ?, ${RECORD_LOCAL_EDIT}
+         WHERE id = ? AND lat = ? AND lon = ? AND deleted_at IS NULL AND owner_account_id IS ?`,
+        [elevationM, id, lat, lon, owner],
+      ),
+    ),
+});
