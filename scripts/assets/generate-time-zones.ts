@@ -8,12 +8,10 @@ import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from
 import {
   type Cell,
   OCEAN_ZONE_INDEX,
-  type QuadtreeNode,
   RING_PRECISION,
   ROOT_CELL,
   splitCell,
   type TimeZoneTable,
-  type ZoneShape,
 } from '@/domain/time/time-zone-table';
 
 import { resolveSourceFile, writeAsset } from './asset-files';
@@ -59,31 +57,54 @@ const encodeRing = (ring: Position[], cell: Cell): string => {
   return encode(points, RING_PRECISION);
 };
 
-const convertLeaf = (bytes: Uint8Array, cell: Cell): QuadtreeNode => {
+const encodeBoundaryCell = (bytes: Uint8Array, cell: Cell): string => {
   const features = geobuf.decode(new Pbf(bytes)).features as ZoneFeature[];
-  const shapes = features.map((feature): ZoneShape => [
-    index.timezones.indexOf(feature.properties.tzid),
-    ...getPolygons(feature)
-      .flat()
-      .map((ring) => encodeRing(ring, cell)),
-  ]);
-
   // In a cell without ocean the last zone is the remainder, which leaves no gap between simplified borders.
   const coveredArea = features.reduce((sum, feature) => sum + computeArea(feature), 0);
-  if (coveredArea >= MIN_FULL_COVERAGE_FRACTION * cell.widthDeg * cell.heightDeg)
-    shapes.push([shapes.pop()![0]]);
-  return { shapes };
+  const hasOcean = coveredArea < MIN_FULL_COVERAGE_FRACTION * cell.widthDeg * cell.heightDeg;
+  return features
+    .map((feature) => {
+      const rings = hasOcean || feature !== features.at(-1) ? getPolygons(feature).flat() : [];
+      return [
+        index.timezones.indexOf(feature.properties.tzid),
+        ...rings.map((ring) => encodeRing(ring, cell)),
+      ].join(' ');
+    })
+    .join(';');
 };
 
-const convertNode = (node: SourceNode | undefined, cell: Cell): QuadtreeNode => {
+const getQuadrants = (node: Exclude<SourceNode, number[] | { pos: number }>): (SourceNode | undefined)[] => [
+  node.a,
+  node.b,
+  node.c,
+  node.d,
+];
+
+const countBoundaryCells = (node: SourceNode | undefined): number => {
+  if (!node || Array.isArray(node)) return 0;
+  return 'pos' in node
+    ? 1
+    : getQuadrants(node).reduce((sum, quadrant) => sum + countBoundaryCells(quadrant), 0);
+};
+
+const firstBranchNode = index.timezones.length + countBoundaryCells(index.lookup);
+const boundaryCells: string[] = [];
+const branchNodes: number[] = [];
+
+const appendNode = (node: SourceNode | undefined, cell: Cell): number => {
   if (!node) return OCEAN_ZONE_INDEX;
   if (Array.isArray(node)) return node[0]!;
-  if ('pos' in node) return convertLeaf(geometryBytes.subarray(node.pos, node.pos + node.len), cell);
-  const quadrants = [node.a, node.b, node.c, node.d];
-  return splitCell(cell).map((quadrantCell, quadrantIndex) =>
-    convertNode(quadrants[quadrantIndex], quadrantCell),
+  if ('pos' in node) {
+    boundaryCells.push(encodeBoundaryCell(geometryBytes.subarray(node.pos, node.pos + node.len), cell));
+    return index.timezones.length + boundaryCells.length - 1;
+  }
+  const cells = splitCell(cell);
+  branchNodes.push(
+    ...getQuadrants(node).map((quadrant, quadrantIndex) => appendNode(quadrant, cells[quadrantIndex]!)),
   );
+  return firstBranchNode + branchNodes.length / 4 - 1;
 };
 
-const table: TimeZoneTable = { zoneIds: index.timezones, root: convertNode(index.lookup, ROOT_CELL) };
+const rootNode = appendNode(index.lookup, ROOT_CELL);
+const table: TimeZoneTable = { zoneIds: index.timezones, boundaryCells, branchNodes, rootNode };
 writeAsset('assets/data/time-zones.json', JSON.stringify(table));

@@ -1,12 +1,17 @@
-/** A zone index and the encoded polylines of its rings, relative to the cell's south-west corner. */
-export type ZoneShape = [zoneIndex: number, ...encodedRings: string[]];
-
-/** A zone index, a cell that a boundary crosses, or four quadrants in the order NE, NW, SW, SE. */
-export type QuadtreeNode = number | { shapes: ZoneShape[] } | QuadtreeNode[];
-
+/**
+ * A quadtree in flat lists, which Hermes compiles far faster than nested literals. A node is a zone index,
+ * or a reference past the end of `zoneIds`: first to `boundaryCells`, then to the branches.
+ */
 export interface TimeZoneTable {
   zoneIds: string[];
-  root: QuadtreeNode;
+  /**
+   * Cells that a boundary crosses. Each lists shapes, separated by ";". A shape is a zone index followed by the
+   * encoded polylines of its rings, separated by spaces and relative to the cell's south-west corner.
+   */
+  boundaryCells: string[];
+  /** Four nodes for each branch, in the order NE, NW, SW, SE. */
+  branchNodes: number[];
+  rootNode: number;
 }
 
 export interface Cell {

@@ -7,38 +7,45 @@ import type { Coordinates } from '../types';
 import {
   type Cell,
   OCEAN_ZONE_INDEX,
-  type QuadtreeNode,
   RING_PRECISION,
   ROOT_CELL,
   splitCell,
   type TimeZoneTable,
-  type ZoneShape,
 } from './time-zone-table';
 
 /** Keeps a point off the cell's edges, which rounding moves by up to half a ring unit. */
 const EDGE_MARGIN_DEG = 10 ** -RING_PRECISION;
 
-const findShapeZoneIndex = (shapes: ZoneShape[], cell: Cell, { lat, lon }: Coordinates): number => {
+const findShapeZoneIndex = (boundaryCell: string, cell: Cell, { lat, lon }: Coordinates): number => {
   const point: PlanarPoint = [
     clamp(lon - cell.west, EDGE_MARGIN_DEG, cell.widthDeg - EDGE_MARGIN_DEG),
     clamp(lat - cell.south, EDGE_MARGIN_DEG, cell.heightDeg - EDGE_MARGIN_DEG),
   ];
-  // A shape without rings is the remainder of the cell.
-  const shape = shapes.find(([, ...encodedRings]) => {
+  for (const shape of boundaryCell.split(';')) {
+    const [zoneIndex, ...encodedRings] = shape.split(' ');
     const rings = encodedRings.map((encodedRing) => decode(encodedRing, RING_PRECISION));
-    return rings.length === 0 || isPointInRings(point, rings);
-  });
-  return shape?.[0] ?? OCEAN_ZONE_INDEX;
+    // A shape without rings is the remainder of the cell.
+    if (rings.length === 0 || isPointInRings(point, rings)) return Number(zoneIndex);
+  }
+  return OCEAN_ZONE_INDEX;
 };
 
-const findZoneIndex = (node: QuadtreeNode, cell: Cell, coordinates: Coordinates): number => {
-  if (typeof node === 'number') return node;
-  if (!Array.isArray(node)) return findShapeZoneIndex(node.shapes, cell, coordinates);
+const findZoneIndex = (table: TimeZoneTable, node: number, cell: Cell, coordinates: Coordinates): number => {
+  const boundaryIndex = node - table.zoneIds.length;
+  const branchIndex = boundaryIndex - table.boundaryCells.length;
+  if (boundaryIndex < 0) return node;
+  if (branchIndex < 0) return findShapeZoneIndex(table.boundaryCells[boundaryIndex]!, cell, coordinates);
+
   const isEast = coordinates.lon >= cell.west + cell.widthDeg / 2;
   const isNorth = coordinates.lat >= cell.south + cell.heightDeg / 2;
   const [eastIndex, westIndex] = isNorth ? [0, 1] : [3, 2];
   const quadrantIndex = isEast ? eastIndex : westIndex;
-  return findZoneIndex(node[quadrantIndex]!, splitCell(cell)[quadrantIndex]!, coordinates);
+  return findZoneIndex(
+    table,
+    table.branchNodes[4 * branchIndex + quadrantIndex]!,
+    splitCell(cell)[quadrantIndex]!,
+    coordinates,
+  );
 };
 
 /** The signs of Etc/GMT identifiers are inverted: Etc/GMT-2 is two hours east of Greenwich. */
@@ -50,6 +57,9 @@ const getNauticalZoneId = (lon: number): string => {
 
 /** Returns the IANA identifier from the bundled boundaries, or the nautical zone at sea. */
 export const findTimeZoneId = (coordinates: Coordinates): string => {
-  const { zoneIds, root } = timeZoneTableJson as TimeZoneTable;
-  return zoneIds[findZoneIndex(root, ROOT_CELL, coordinates)] ?? getNauticalZoneId(coordinates.lon);
+  const table: TimeZoneTable = timeZoneTableJson;
+  return (
+    table.zoneIds[findZoneIndex(table, table.rootNode, ROOT_CELL, coordinates)] ??
+    getNauticalZoneId(coordinates.lon)
+  );
 };
