@@ -1,0 +1,34 @@
+import type { Generated, JSONColumnType } from 'kysely';
+
+import type { SignInState } from '../repositories/sign-in.repository';
+
+export interface LocationRow {
+  account_id: string;
+  id: string;
+  revision: number;
+  name: string;
+  lat: number;
+  lon: number;
+  elevation_m: number | null;
+  time_zone_id: string;
+  notes: string;
+  is_home: boolean;
+  conflict_of: string | null;
+  created_at: Date;
+  updated_at: Date;
+  deleted_at: Date | null;
+}
+
+export interface Tables {
+  accounts: { id: Generated<string>; email: string; revision: Generated<number> };
+  sessions: { token_hash: string; account_id: string; expires_at: Date };
+  sign_ins: { email_hash: string; state: JSONColumnType<SignInState>; updated_at: Date };
+  locations: LocationRow;
+  mutations: {
+    account_id: string;
+    location_id: string;
+    id: string;
+    conflict_copy_id: string | null;
+    applied_revision: number | null;
+  };
+}

@@ -1,0 +1,11 @@
+import { MAX_NAME_LENGTH } from '../locations/location';
+import { truncateCodePoints } from '../text/code-points';
+
+const CONFLICT_SUFFIX = ' (conflict)';
+
+export const removeConflictSuffix = (name: string): string =>
+  name.endsWith(CONFLICT_SUFFIX) ? name.slice(0, -CONFLICT_SUFFIX.length) : name;
+
+/** Returns `name` with one suffix, truncated to fit the name limit. */
+export const addConflictSuffix = (name: string): string =>
+  truncateCodePoints(removeConflictSuffix(name), MAX_NAME_LENGTH - CONFLICT_SUFFIX.length) + CONFLICT_SUFFIX;
