@@ -1,8 +1,30 @@
-import cors from '@fastify/cors';
-import Fastify, { type FastifyInstance } from 'fastify';
+import { randomUUID } from 'node:crypto';
 
+import type { FastifyInstance } from 'fastify';
+
+import { DEFAULT_RATE_LIMITS } from '../server/config';
+import { createServer } from '../server/create-server';
+import { loadGeocoder } from '../server/geocoder/load-geocoder';
+import { createInMemoryRepositories } from './server/in-memory-repositories';
+import { createTerminalMailer } from './server/terminal-mailer';
+
+/** The real server, with its accounts in memory and its mail in the terminal. */
 export const createStandInServer = async (): Promise<FastifyInstance> => {
-  const server = Fastify();
-  await server.register(cors);
+  const mailer = createTerminalMailer();
+  const server = await createServer(
+    {
+      repositories: createInMemoryRepositories(),
+      mailer,
+      geocoder: await loadGeocoder(),
+      getNowMs: Date.now,
+    },
+    {
+      authSecret: randomUUID(),
+      corsOrigins: [/^http:/],
+      rateLimits: DEFAULT_RATE_LIMITS,
+      log: { level: 'warn' },
+    },
+  );
+  mailer.registerRoutes(server);
   return server;
 };

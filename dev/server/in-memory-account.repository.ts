@@ -27,17 +27,21 @@ export const createInMemoryAccountRepository = (accounts: InMemoryAccounts): Acc
 
   return {
     createSession: async ({ email, tokenHash, expiresAtMs }) => {
-      const { id } = [...accounts.values()].find((account) => account.email === email) ?? createAccount(email);
+      const { id } =
+        [...accounts.values()].find((account) => account.email === email) ?? createAccount(email);
       sessions.set(tokenHash, { accountId: id, expiresAtMs });
       return id;
     },
     findAccountId: async (tokenHash, nowMs) => {
       const session = sessions.get(tokenHash);
-      return session && session.expiresAtMs > nowMs && accounts.has(session.accountId) ? session.accountId : null;
+      return session && session.expiresAtMs > nowMs && accounts.has(session.accountId)
+        ? session.accountId
+        : null;
     },
     deleteSession: async (tokenHash) => void sessions.delete(tokenHash),
     deleteExpiredSessions: async (nowMs) => {
-      for (const [tokenHash, { expiresAtMs }] of sessions) if (expiresAtMs <= nowMs) sessions.delete(tokenHash);
+      for (const [tokenHash, { expiresAtMs }] of sessions)
+        if (expiresAtMs <= nowMs) sessions.delete(tokenHash);
     },
     deleteAccount: async (accountId) => void accounts.delete(accountId),
   };

@@ -20,8 +20,10 @@ const runStaged = async <Result>(
       locations.set(saved.id, saved);
       return saved;
     },
-    findMutation: async (locationId, mutationId) => account.mutations.get(`${locationId}/${mutationId}`) ?? null,
-    saveMutation: async (locationId, mutationId, outcome) => void mutations.set(`${locationId}/${mutationId}`, outcome),
+    findMutation: async (locationId, mutationId) =>
+      account.mutations.get(`${locationId}/${mutationId}`) ?? null,
+    saveMutation: async (locationId, mutationId, outcome) =>
+      void mutations.set(`${locationId}/${mutationId}`, outcome),
   });
 
   account.revision = revision;

@@ -1,4 +1,8 @@
-import { INITIAL_SIGN_IN_STATE, type SignInRepository, type SignInState } from '../../server/repositories/sign-in.repository';
+import {
+  INITIAL_SIGN_IN_STATE,
+  type SignInRepository,
+  type SignInState,
+} from '../../server/repositories/sign-in.repository';
 
 export const createInMemorySignInRepository = (): SignInRepository => {
   const rows = new Map<string, { state: SignInState; updatedAtMs: number }>();

@@ -42,7 +42,9 @@ const toPlaces = ({ features }: Features): Place[] =>
       .filter(([key, value]) => NAME_PROPERTY.test(key) && typeof value === 'string')
       .map(([, value]) => String(value));
     const alternateNames = normalizeAlternateNames(name, otherNames);
-    return [{ ...findCenter(geometry), name, alternateNames, countryCode: '', regionCode: '', population: 0 }];
+    return [
+      { ...findCenter(geometry), name, alternateNames, countryCode: '', regionCode: '', population: 0 },
+    ];
   });
 
 /** Reads islands, ranges, deserts, capes and lakes from Natural Earth's 1:10m physical shapefiles. */
@@ -51,7 +53,9 @@ export const readNaturalFeatures = async (shapefileDirectory: string): Promise<P
     createRequire(__filename)(resolveSourceFile('shapefile'));
   const layers = await Promise.all(
     LAYER_NAMES.map((layerName) =>
-      shapefile.read(path.join(shapefileDirectory, `ne_10m_${layerName}.shp`), undefined, { encoding: 'utf8' }),
+      shapefile.read(path.join(shapefileDirectory, `ne_10m_${layerName}.shp`), undefined, {
+        encoding: 'utf8',
+      }),
     ),
   );
   return layers.flatMap(toPlaces);

@@ -45,9 +45,13 @@ export const attemptCode = (
   const state = dropExpiredEntries(storedState, nowMs);
   if (isLocked(state)) return { state, outcome: 'signInLocked' };
   if (!state.code) return { state, outcome: 'invalidCode' };
-  if (areHashesEqual(state.code.hash, codeHash)) return { state: { ...state, code: null }, outcome: 'accepted' };
+  if (areHashesEqual(state.code.hash, codeHash))
+    return { state: { ...state, code: null }, outcome: 'accepted' };
 
   const attemptCount = state.code.attemptCount + 1;
   const code = attemptCount < MAX_ATTEMPTS_PER_CODE ? { ...state.code, attemptCount } : null;
-  return { state: { ...state, code, failureTimesMs: [...state.failureTimesMs, nowMs] }, outcome: 'invalidCode' };
+  return {
+    state: { ...state, code, failureTimesMs: [...state.failureTimesMs, nowMs] },
+    outcome: 'invalidCode',
+  };
 };

@@ -44,6 +44,9 @@ const findLowerBound = (entries: NameEntry[], key: string): number => {
 };
 
 export const createNameIndex = (places: Place[], getArea: (place: Place) => Area): FindByPrefix => {
-  const entries = places.flatMap((place) => listEntries(place, getArea(place))).sort((first, second) => (first.key < second.key ? -1 : 1));
-  return (prefix) => entries.slice(findLowerBound(entries, prefix), findLowerBound(entries, `${prefix}\uffff`));
+  const entries = places
+    .flatMap((place) => listEntries(place, getArea(place)))
+    .sort((first, second) => (first.key < second.key ? -1 : 1));
+  return (prefix) =>
+    entries.slice(findLowerBound(entries, prefix), findLowerBound(entries, `${prefix}\uffff`));
 };

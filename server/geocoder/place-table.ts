@@ -42,5 +42,7 @@ export const fromColumns = (columns: PlaceTable['columns']): Place[] =>
 
 export const normalizeAlternateNames = (name: string, alternateNames: string[]): string[] => {
   const normalizedName = normalizeName(name);
-  return [...new Set(alternateNames.map(normalizeName))].filter((key) => key && key !== normalizedName).sort();
+  return [...new Set(alternateNames.map(normalizeName))]
+    .filter((key) => key && key !== normalizedName)
+    .sort();
 };

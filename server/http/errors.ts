@@ -31,7 +31,11 @@ const toHttpError = (error: FastifyError): HttpError => {
   return new HttpError(500, 'internalError', 'The request failed on the server. Retry later.');
 };
 
-export const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+export const handleError = (
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply => {
   const { statusCode, code, message } = toHttpError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   return reply.status(statusCode).send({ code, message });

@@ -1,7 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { idSchema, pullQuerySchema, type PullResponse, pushRequestSchema, type PushResponse } from '@/domain/sync/protocol';
+import {
+  idSchema,
+  pullQuerySchema,
+  type PullResponse,
+  pushRequestSchema,
+  type PushResponse,
+} from '@/domain/sync/protocol';
 
 import { authenticateRequest, createInvalidTokenError } from '../auth/authenticate';
 import { parseInput } from '../http/errors';

@@ -4,7 +4,11 @@ import { clamp } from '@/domain/math/numbers';
 import { addConflictSuffix } from '@/domain/sync/conflict-name';
 import type { PushRequest, PushResponse, RemoteLocation } from '@/domain/sync/protocol';
 
-import type { LocationTransaction, MutationOutcome, UnversionedLocation } from '../repositories/location.repository';
+import type {
+  LocationTransaction,
+  MutationOutcome,
+  UnversionedLocation,
+} from '../repositories/location.repository';
 import { resolveWrite } from './resolve-write';
 
 /** Returns the time in UTC, limited to the years from 1970 until `nowMs`. */
@@ -32,7 +36,10 @@ const createConflictCopy = (loser: UnversionedLocation): UnversionedLocation => 
   conflictOf: loser.id,
 });
 
-const saveWinner = async (transaction: LocationTransaction, winner: UnversionedLocation): Promise<RemoteLocation> => {
+const saveWinner = async (
+  transaction: LocationTransaction,
+  winner: UnversionedLocation,
+): Promise<RemoteLocation> => {
   const previousHome = winner.isHome ? await transaction.findHome() : null;
   if (previousHome && previousHome.id !== winner.id) {
     await transaction.saveLocation({ ...previousHome, isHome: false });

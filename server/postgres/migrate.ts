@@ -7,5 +7,6 @@ import { MIGRATIONS } from './migrations';
 export const migrateDatabase = async (database: Database): Promise<void> => {
   const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error(`Could not migrate the database at DATABASE_URL. ${String(error)}`, { cause: error });
+  if (error)
+    throw new Error(`Could not migrate the database at DATABASE_URL. ${String(error)}`, { cause: error });
 };

@@ -3,7 +3,10 @@ import type { Database } from './database';
 import { fromLocationRow, toLocationRow } from './location-row';
 
 const createLocationTransaction = (transaction: Database, accountId: string): LocationTransaction => {
-  const accountLocations = transaction.selectFrom('locations').selectAll().where('account_id', '=', accountId);
+  const accountLocations = transaction
+    .selectFrom('locations')
+    .selectAll()
+    .where('account_id', '=', accountId);
   return {
     findLocation: async (id) => {
       const row = await accountLocations.where('id', '=', id).executeTakeFirst();

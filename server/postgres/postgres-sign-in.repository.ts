@@ -8,7 +8,11 @@ export const createPostgresSignInRepository = (database: Database): SignInReposi
       // The upsert locks the row, whether it is new or not.
       const row = await transaction
         .insertInto('sign_ins')
-        .values({ email_hash: emailHash, state: JSON.stringify(INITIAL_SIGN_IN_STATE), updated_at: updatedAt })
+        .values({
+          email_hash: emailHash,
+          state: JSON.stringify(INITIAL_SIGN_IN_STATE),
+          updated_at: updatedAt,
+        })
         .onConflict((conflict) => conflict.column('email_hash').doUpdateSet({ updated_at: updatedAt }))
         .returning('state')
         .executeTakeFirstOrThrow();
