@@ -40,6 +40,16 @@ module.exports = {
     'expo-font',
     'expo-localization',
     'expo-sqlite',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Ridgelight shows where you stand, and where the sun and moon will be from there.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
   ],

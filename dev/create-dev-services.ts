@@ -3,6 +3,8 @@ import { createServices } from '@/services/create-services';
 import type { Services } from '@/services/services';
 
 import { createSampleMapService } from './sample-map/sample-map.service';
+import { createSimulatedCompass } from './simulated-compass';
+import { createSimulatedOfflinePacks } from './simulated-offline-packs';
 import { getStandInUrl } from './stand-in-url';
 
 const LAUREBINA = { name: 'Laurebina', lat: 28.0925, lon: 85.3799 };
@@ -14,6 +16,8 @@ export const createDevServices = (): Services => {
   const services = createServices(config);
   return {
     ...services,
+    compass: services.compass ?? createSimulatedCompass(),
+    offlinePacks: services.offlinePacks ?? createSimulatedOfflinePacks(),
     getInitialPlace: () => LAUREBINA,
     map: config.mapboxToken ? services.map : createSampleMapService(standInUrl),
   };

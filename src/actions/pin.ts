@@ -3,13 +3,16 @@ import { z } from 'zod';
 import { coordinatesSchema } from '@/domain/geodesy/coordinates';
 import { findTimeZoneId } from '@/domain/time/time-zone';
 import type { Coordinates } from '@/domain/types';
+import { t } from '@/i18n';
 import type { Unsubscribe } from '@/services/device.service';
 import type { Services } from '@/services/services';
 import { mainCameraStore } from '@/stores/camera.store';
 import { getHomeLocation } from '@/stores/locations.store';
 import { usePinStore } from '@/stores/pin.store';
+import { updateSettings, useSettingsStore } from '@/stores/settings.store';
 
 import { persistPreference } from './persist-preference';
+import { showToast } from './toast';
 
 const PIN_KEY = 'pin';
 
@@ -23,18 +26,36 @@ const storedPinSchema = z.object({
 export const setPinPosition = ({ lat, lon }: Coordinates, placeName: string | null = null): void =>
   usePinStore.setState({ primary: { lat, lon }, placeName, timeZoneId: findTimeZoneId({ lat, lon }) });
 
-/** Moves the pin in one step and leaves the camera where it is. */
+/** Records the pin's position as the one that undo returns to. */
+export const rememberPin = (): void =>
+  usePinStore.setState(({ primary, placeName }) => ({ previous: { primary, placeName } }));
+
+/** Moves the pin for a gesture on the map, and leaves the camera where it is. A locked pin stays. */
 export const movePin = (coordinates: Coordinates, placeName: string | null = null): void => {
+  if (useSettingsStore.getState().isPinLocked) {
+    const action = { label: t('position.unlock'), onPress: () => updateSettings({ isPinLocked: false }) };
+    showToast({ kind: 'info', title: t('position.locked'), action });
+    return;
+  }
+  rememberPin();
   setPinPosition(coordinates, placeName);
 };
 
 export const centerMapOnPin = (): void =>
   mainCameraStore.getState().requestCamera({ center: usePinStore.getState().primary });
 
-/** Moves the pin and centers the map on it. */
+/** Moves the pin to a place that the user chose, also when it is locked, and centers the map on it. */
 export const goToPlace = (coordinates: Coordinates, placeName: string | null = null): void => {
-  movePin(coordinates, placeName);
+  rememberPin();
+  setPinPosition(coordinates, placeName);
   centerMapOnPin();
+};
+
+export const undoPinMove = (): void => {
+  const { previous } = usePinStore.getState();
+  if (!previous) return;
+  goToPlace(previous.primary, previous.placeName);
+  usePinStore.setState({ previous: null });
 };
 
 export const startPin = async (

@@ -4,7 +4,9 @@ import { migrateDatabase } from '@/storage/migrate';
 
 import { startConnectivity } from './connectivity';
 import { loadLocations } from './locations';
+import { startOfflineRegions } from './offline-regions';
 import { startPin } from './pin';
+import { startCompass } from './position';
 import { startSettings } from './settings';
 import { startTime } from './time';
 
@@ -12,7 +14,15 @@ import { startTime } from './time';
 type StartupStep = (services: Services) => Promise<Unsubscribe | void> | Unsubscribe;
 
 /** The steps run in this order, before the first screen renders. */
-const STARTUP_STEPS: StartupStep[] = [startSettings, startConnectivity, loadLocations, startPin, startTime];
+const STARTUP_STEPS: StartupStep[] = [
+  startSettings,
+  startConnectivity,
+  loadLocations,
+  startPin,
+  startTime,
+  startCompass,
+  startOfflineRegions,
+];
 
 export const startApp = async (services: Services): Promise<Unsubscribe> => {
   const subscriptions: (Unsubscribe | void)[] = [];

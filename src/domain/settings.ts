@@ -27,6 +27,7 @@ export const settingsSchema = z.object({
   mapType: z.enum(MAP_TYPES).catch('standard'),
   autoRotate: z.boolean().catch(false),
   shadowObjectHeightM: z.number().min(OBJECT_HEIGHT_LIMITS_M.min).max(OBJECT_HEIGHT_LIMITS_M.max).catch(100),
+  isPinLocked: z.boolean().catch(false),
   isRedScreen: z.boolean().catch(false),
   dismissedHintIds: z.array(z.string()).catch([]),
 });

@@ -33,3 +33,12 @@ export const formatDistance = (distanceM: number, units: Units): string => {
   const fractionDigits = [10, 100].filter((limit) => value < limit).length;
   return `${formatNumber(value, fractionDigits)} ${symbol}`;
 };
+
+/** Returns the largest round length, 1, 2, 3 or 5 times a power of ten, that fits in `maxLengthM`. */
+export const chooseScaleLength = (maxLengthM: number, units: Units): { lengthM: number; label: string } => {
+  const unit = maxLengthM >= LONG_UNITS[units].lengthM ? LONG_UNITS[units] : SHORT_UNITS[units];
+  const maxValue = maxLengthM / unit.lengthM;
+  const magnitude = 10 ** Math.floor(Math.log10(maxValue));
+  const value = magnitude * ([5, 3, 2].find((factor) => factor * magnitude <= maxValue) ?? 1);
+  return { lengthM: value * unit.lengthM, label: `${formatNumber(value, value < 1 ? 1 : 0)} ${unit.symbol}` };
+};

@@ -17,3 +17,8 @@ export const parseNumber = (text: string): number | null => {
   if (THOUSANDS_SEPARATED.test(trimmed)) return Number(trimmed.replaceAll(',', ''));
   return DECIMAL.test(trimmed) ? Number(trimmed.replace(',', '.')) : null;
 };
+
+export const formatBytes = (bytes: number): string =>
+  bytes >= 1e9
+    ? `${formatNumber(bytes / 1e9, 1)} GB`
+    : `${formatNumber(bytes / 1e6, bytes < 1e7 ? 1 : 0)} MB`;

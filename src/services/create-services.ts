@@ -6,9 +6,13 @@ import type { Town } from '@/domain/places/town-table';
 import { createStorage } from '@/storage/storage';
 
 import type { AppConfig } from './app-config';
+import { createCompassService } from './compass.adapter';
 import { createConnectivityService } from './connectivity.service';
 import { createDeviceService } from './device.service';
 import { createMapService } from './map.service';
+import { createMapSources } from './map-sources';
+import { createOfflinePackService } from './offline-pack.adapter';
+import { createPositionService } from './position.service';
 import type { Services } from './services';
 
 const GREENWICH: Town = { name: 'Greenwich', lat: 51.4779, lon: -0.0015 };
@@ -18,10 +22,14 @@ export const createServices = (config: AppConfig): Services => {
   const storage = createStorage(() => openDatabaseAsync('ridgelight.db'));
   return {
     ...storage,
+    compass: createCompassService(),
     connectivity: createConnectivityService(),
     createUuid: randomUUID,
     device,
     getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
     map: createMapService(config.mapboxToken),
+    mapSources: createMapSources(config),
+    offlinePacks: createOfflinePackService(),
+    position: createPositionService(),
   };
 };

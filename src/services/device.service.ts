@@ -11,7 +11,8 @@ export interface DeviceService {
   timeZoneId: string | null;
   preferredUnits: Units;
   playSelectionHaptic: () => void;
-  openSystemSettings: () => Promise<void>;
+  /** Null in a browser, which has no settings page that a site can open. */
+  openSystemSettings: (() => Promise<void>) | null;
   subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
 }
 
@@ -20,7 +21,7 @@ export const createDeviceService = (): DeviceService => ({
   timeZoneId: getCalendars()[0].timeZone,
   preferredUnits: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
   playSelectionHaptic: () => void selectionAsync(),
-  openSystemSettings: () => Linking.openSettings(),
+  openSystemSettings: 'openSettings' in Linking ? () => Linking.openSettings() : null,
   subscribeToForeground: (listener) => {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
     return () => subscription.remove();

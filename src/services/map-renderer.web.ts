@@ -11,3 +11,6 @@ export const initializeMapRenderer = (mapboxToken: string | null): WebRendererLo
     return mapboxgl;
   };
 };
+
+/** A browser identifies the site through the Referer header, and does not let a page set its User-Agent. */
+export const identifyToTileServer = (_tileUrlTemplate: string): void => undefined;

@@ -1,16 +1,24 @@
 import type { Town } from '@/domain/places/town-table';
 import type { Storage } from '@/storage/storage';
 
+import type { CompassService } from './compass.service';
 import type { ConnectivityService } from './connectivity.service';
 import type { DeviceService } from './device.service';
 import type { MapService } from './map.service';
+import type { MapSources } from './map-sources';
+import type { OfflinePackService } from './offline-pack.service';
+import type { PositionService } from './position.service';
 
 /** Every device and network boundary. A capability that the platform lacks is null. */
 export interface Services extends Storage {
+  compass: CompassService | null;
   connectivity: ConnectivityService;
   createUuid: () => string;
   device: DeviceService;
   /** Where the first launch opens. */
   getInitialPlace: () => Town;
   map: MapService;
+  mapSources: MapSources;
+  offlinePacks: OfflinePackService | null;
+  position: PositionService;
 }

@@ -13,10 +13,8 @@ export const createPreferenceRepository = (database: Database): PreferenceReposi
     return row ? JSON.parse(row.json) : null;
   },
   writePreference: (key, value) =>
-    database.runTransaction(async (connection) => {
-      await connection.runAsync('INSERT OR REPLACE INTO preferences (key, json) VALUES (?, ?)', [
-        key,
-        JSON.stringify(value),
-      ]);
-    }),
+    database.execute('INSERT OR REPLACE INTO preferences (key, json) VALUES (?, ?)', [
+      key,
+      JSON.stringify(value),
+    ]),
 });

@@ -1,10 +1,12 @@
 import { createDatabase, type Database, type SqlConnection } from './database';
 import { createLocationRepository, type LocationRepository } from './location.repository';
+import { createOfflineRegionRepository, type OfflineRegionRepository } from './offline-region.repository';
 import { createPreferenceRepository, type PreferenceRepository } from './preference.repository';
 
 export interface Storage {
   database: Database;
   locationRepository: LocationRepository;
+  offlineRegionRepository: OfflineRegionRepository;
   preferenceRepository: PreferenceRepository;
 }
 
@@ -13,6 +15,7 @@ export const createStorage = (openConnection: () => Promise<SqlConnection>): Sto
   return {
     database,
     locationRepository: createLocationRepository(database),
+    offlineRegionRepository: createOfflineRegionRepository(database),
     preferenceRepository: createPreferenceRepository(database),
   };
 };

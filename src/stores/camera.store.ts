@@ -13,6 +13,10 @@ export interface CameraState {
   viewport: Viewport;
   /** A move that the map has not started yet. */
   request: CameraRequest | null;
+  isLoadingTiles: boolean;
+  hasStyleFailed: boolean;
+  styleAttemptCount: number;
+  retryStyle: () => void;
   requestCamera: (camera: Partial<MapCamera>, durationMs?: number) => void;
 }
 
@@ -27,6 +31,10 @@ export const createCameraStore = (initialCamera: Partial<MapCamera> = {}): Camer
     camera: { center: { lat: 0, lon: 0 }, zoom: DEFAULT_ZOOM, bearingDeg: 0, pitchDeg: 0, ...initialCamera },
     viewport: { width: 390, height: 760, insets: { top: 0, right: 0, bottom: 0, left: 0 } },
     request: null,
+    isLoadingTiles: false,
+    hasStyleFailed: false,
+    styleAttemptCount: 1,
+    retryStyle: () => set(({ styleAttemptCount }) => ({ styleAttemptCount: styleAttemptCount + 1 })),
     requestCamera: (camera, durationMs = DEFAULT_MOVE_DURATION_MS) =>
       set(({ request }) => ({ request: { camera: { ...request?.camera, ...camera }, durationMs } })),
   }));

@@ -8,6 +8,8 @@ export interface PinState {
   placeName: string | null;
   secondary: Coordinates | null;
   timeZoneId: string;
+  /** The primary pin before its last move. */
+  previous: Pick<PinState, 'primary' | 'placeName'> | null;
 }
 
 export const usePinStore = create<PinState>(() => ({
@@ -15,4 +17,5 @@ export const usePinStore = create<PinState>(() => ({
   placeName: null,
   secondary: null,
   timeZoneId: 'Etc/GMT',
+  previous: null,
 }));

@@ -5,6 +5,8 @@ import { createStorage } from '@/storage/storage';
 
 import { createFakeConnectivity } from './fake-connectivity';
 import { createFakeDevice } from './fake-device';
+import { createFakeOfflinePacks } from './fake-offline-packs';
+import { createFakeCompass, createFakePosition } from './fake-position';
 import { openTestConnection } from './sqlite';
 
 /** Fakes for every boundary, over a real SQLite database. The first launch opens at 51.5, −0.13. */
@@ -15,5 +17,12 @@ export const createFakeServices = (overrides = {}) => ({
   device: createFakeDevice(),
   getInitialPlace: () => ({ name: 'London', lat: 51.5, lon: -0.13 }),
   map: createMapService('pk.test'),
+  mapSources: {
+    hillshadeUrl: 'mapbox://mapbox.mapbox-terrain-dem-v1',
+    openStreetMapTileUrl: 'https://tiles.test/{z}/{x}/{y}.png',
+  },
+  compass: createFakeCompass(),
+  offlinePacks: createFakeOfflinePacks(),
+  position: createFakePosition(),
   ...overrides,
 });

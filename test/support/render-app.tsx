@@ -13,11 +13,12 @@ const DEFAULT_NOW = '2027-06-21T09:00:00Z';
 export const advanceTime = (durationMs = 0) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 /** A native map renders its overlays only after its first layout. Call this after opening a screen with a map. */
-export const layOutMaps = async () => {
+export const layOutMaps = async ({ loadsStyle = true } = {}) => {
   for (const mapView of screen.UNSAFE_queryAllByType(MapView)) {
     fireEvent(mapView.children[0], 'layout', {
       nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 760 } },
     });
+    if (loadsStyle) act(() => mapView.props.onDidFinishLoadingStyle());
   }
   await advanceTime();
 };
@@ -28,17 +29,22 @@ export const navigate = async (path) => {
   await layOutMaps();
 };
 
-const launch = async (services) => {
+const launch = async (services, loadsStyle = true) => {
   render(<Root services={services} />);
   await advanceTime();
-  await layOutMaps();
+  await layOutMaps({ loadsStyle });
 };
 
 /** Launches the real app on fake timers. `services` overrides entries of createFakeServices. */
-export const renderApp = async ({ services: overrides = {}, now = DEFAULT_NOW, path = null } = {}) => {
+export const renderApp = async ({
+  services: overrides = {},
+  now = DEFAULT_NOW,
+  path = null,
+  loadsStyle = true,
+} = {}) => {
   jest.useFakeTimers({ now: new Date(now) });
   const services = createFakeServices(overrides);
-  await launch(services);
+  await launch(services, loadsStyle);
   if (path) await navigate(path);
 
   return {

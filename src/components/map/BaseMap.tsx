@@ -4,26 +4,41 @@ import { View } from 'react-native';
 import { useElementSize } from '@/hooks/use-element-size';
 import { usePalette } from '@/hooks/use-palette';
 import { useServices } from '@/hooks/use-services';
-import type { BaseStyleId } from '@/services/map.service';
 
 import { CameraContext } from './camera-context';
+import { HillshadeOverlay } from './HillshadeOverlay';
 import type { MapCanvasProps } from './map-props';
 import { MapCanvas } from './MapCanvas';
+import { MapStatus } from './MapStatus';
+import { OpenStreetMapCredit } from './OpenStreetMapCredit';
 import { getOutlineStyle } from './outline-style';
+import { ScaleBar } from './ScaleBar';
+import { type BaseMapType, useRequestedStyle } from './use-requested-style';
+import { useStyleFallback } from './use-style-fallback';
 
 interface BaseMapProps extends Pick<
   MapCanvasProps,
   'cameraStore' | 'insets' | 'onPress' | 'onLongPress' | 'children'
 > {
-  styleId: BaseStyleId;
+  mapType: BaseMapType;
+  /** False when the screen places MapStatus among its own controls. */
+  showsStatus?: boolean;
 }
 
-/** A map that fills its parent. Memoize `insets`. */
-export const BaseMap = ({ styleId, ...canvasProps }: BaseMapProps): ReactElement => {
+/** A map that fills its parent, and shows the bundled outline when its style is not available. Memoize `insets`. */
+export const BaseMap = ({
+  mapType,
+  showsStatus = true,
+  children,
+  ...canvasProps
+}: BaseMapProps): ReactElement => {
   const { cameraStore, insets } = canvasProps;
-  const { styleUrls } = useServices().map;
+  const { hillshadeUrl } = useServices().mapSources;
   const palette = usePalette();
   const [{ width, height }, handleLayout] = useElementSize(cameraStore.getState().viewport);
+  const requestedStyle = useRequestedStyle(mapType);
+  const { hasFailed, ...loadHandlers } = useStyleFallback(requestedStyle, cameraStore);
+  const activeStyle = hasFailed ? null : requestedStyle;
 
   useEffect(
     () => cameraStore.setState({ viewport: { width, height, insets } }),
@@ -33,7 +48,22 @@ export const BaseMap = ({ styleId, ...canvasProps }: BaseMapProps): ReactElement
   return (
     <View className="absolute inset-0 bg-screen" onLayout={handleLayout}>
       <CameraContext value={cameraStore}>
-        <MapCanvas {...canvasProps} mapStyle={styleUrls?.[styleId] ?? getOutlineStyle(palette)} />
+        <MapCanvas
+          {...canvasProps}
+          {...loadHandlers}
+          mapStyle={activeStyle ?? getOutlineStyle(palette)}
+          isOutline={!activeStyle}
+        >
+          {activeStyle && mapType === 'terrain' && hillshadeUrl && <HillshadeOverlay url={hillshadeUrl} />}
+          {children}
+        </MapCanvas>
+        <View pointerEvents="box-none" className="absolute justify-between px-3 pb-9 pt-2" style={insets}>
+          <View pointerEvents="box-none">{showsStatus && <MapStatus />}</View>
+          <View pointerEvents="box-none" className="items-start">
+            <ScaleBar />
+          </View>
+          {mapType === 'osm' && <OpenStreetMapCredit />}
+        </View>
       </CameraContext>
     </View>
   );

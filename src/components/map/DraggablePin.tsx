@@ -78,7 +78,7 @@ export const DraggablePin = ({
   const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -liftPx.get() }] }));
 
   return (
-    <AnchoredOverlay coordinates={coordinates} anchor={TIP_ANCHOR} interaction="drag">
+    <AnchoredOverlay coordinates={coordinates} anchor={TIP_ANCHOR} interaction={isLocked ? 'press' : 'drag'}>
       <GestureDetector gesture={gesture}>
         <View
           accessible

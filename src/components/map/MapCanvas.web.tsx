@@ -8,6 +8,7 @@ import type { MapCamera } from '@/domain/geodesy/map-camera';
 import { normalizeSignedDeg } from '@/domain/math/angles';
 import type { Coordinates } from '@/domain/types';
 import { useServices } from '@/hooks/use-services';
+import { loadOutlineRenderer } from '@/services/outline-renderer';
 import type { WebRenderer } from '@/services/web-renderer';
 
 import { getInitialCamera, useCameraRequests } from './camera-context';
@@ -35,12 +36,14 @@ const readCamera = (map: WebMap): MapCamera => ({
 /** The web map view. Screens use BaseMap, which chooses its style. */
 export const MapCanvas = ({
   mapStyle,
+  isOutline,
   cameraStore,
   insets,
   children,
   ...handlers
 }: MapCanvasProps): ReactElement => {
   const { loadWebRenderer } = useServices().map;
+  const loadRenderer = (!isOutline && loadWebRenderer) || loadOutlineRenderer;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap | null>(null);
   const [handle, setHandle] = useState<WebMapHandle | null>(null);
@@ -77,22 +80,28 @@ export const MapCanvas = ({
 
   useEffect(() => {
     const container = containerRef.current!;
+    let isDisposed = false;
     let createdMap: WebMap | undefined;
     const resizeObserver = new ResizeObserver(() => container.clientWidth > 0 && createdMap?.resize());
     resizeObserver.observe(container);
-    loadWebRenderer?.()
-      .then((renderer) => container.isConnected && setMap((createdMap = createMap(renderer, container))))
+    loadRenderer()
+      .then((renderer) => !isDisposed && setMap((createdMap = createMap(renderer, container))))
       .catch(() => getHandlers().onLoadError?.());
     return () => {
+      isDisposed = true;
       resizeObserver.disconnect();
       styleRef.current.isActive = false;
       createdMap?.remove();
+      setMap(null);
+      setHandle(null);
     };
-  }, [loadWebRenderer]);
+  }, [loadRenderer]);
 
   useEffect(() => {
     styleRef.current.isActive = false;
-    map?.setStyle(mapStyle, {
+    // `map` is still the removed one in the render that changes the renderer.
+    if (!map?.getCanvas().isConnected) return;
+    map.setStyle(mapStyle, {
       diff: false,
       localFontFamily: undefined,
       localIdeographFontFamily: 'sans-serif',

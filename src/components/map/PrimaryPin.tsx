@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { setPinPosition } from '@/actions/pin';
+import { rememberPin, setPinPosition } from '@/actions/pin';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
+import { useSettingsStore } from '@/stores/settings.store';
 
 import { DraggablePin } from './DraggablePin';
 
@@ -12,6 +13,8 @@ export const PrimaryPin = (): ReactElement => (
     coordinates={usePinStore((state) => state.primary)}
     color="primaryPin"
     label={t('map.pin')}
+    isLocked={useSettingsStore((state) => state.isPinLocked)}
+    onDragStart={rememberPin}
     onDrag={setPinPosition}
   />
 );

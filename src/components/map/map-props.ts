@@ -20,6 +20,8 @@ export const MAX_PITCH_DEG = 60;
 
 export interface MapCanvasProps {
   mapStyle: MapStyle;
+  /** Whether `mapStyle` is the bundled outline, which the web draws without mapbox-gl. */
+  isOutline: boolean;
   cameraStore: CameraStore;
   /** The edges that panels cover. The camera centers inside them, and the logo and credit stay clear of them. */
   insets: Insets;
@@ -57,6 +59,18 @@ export interface RasterOverlayProps {
   bounds: BoundingBox;
   opacity: number;
 }
+
+export interface HillshadeOverlayProps {
+  /** The URL of a raster-dem tileset. */
+  url: string;
+}
+
+export const HILLSHADE = {
+  id: 'hillshade',
+  exaggeration: 0.6,
+  shadowColor: '#2f3338',
+  highlightColor: '#ffffff',
+};
 
 export interface AnchoredOverlayProps {
   coordinates: Coordinates;

@@ -4,3 +4,6 @@ export { details } from './details';
 export { locations } from './locations';
 export { map } from './map';
 export { settings } from './settings';
+export { mapTypes } from './map-types';
+export { offline } from './offline';
+export { position } from './position';

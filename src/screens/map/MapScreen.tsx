@@ -13,7 +13,7 @@ export const MapScreen = (): ReactElement => {
   const [insets, setInsets] = useState<Insets | null>(null);
   const Panels = useIsWideLayout() ? WidePanels : PortraitPanels;
   return (
-    <View className="flex-1 overflow-hidden bg-screen">
+    <View className="flex-1 overflow-hidden bg-screen web:overflow-clip">
       {insets && <PlannerMap insets={insets} />}
       {insets && <MapControls insets={insets} />}
       <Panels onInsetsChange={setInsets} />

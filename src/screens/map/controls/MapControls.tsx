@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MapStatus } from '@/components/map/MapStatus';
 import type { Insets } from '@/domain/geodesy/map-camera';
 
+import { CompassButton } from './CompassButton';
 import { ControlGroup } from './ControlGroup';
 import { MapHints } from './MapHints';
+import { MapTypeButton } from './MapTypeButton';
+import { MapTypeNotice } from './MapTypeNotice';
+import { MyPositionButton } from './MyPositionButton';
+import { PinButtons } from './PinButtons';
 import { ShadowChip } from './ShadowChip';
+
+const PILL_CLASSES = 'top-2 rounded-full border border-raised bg-surface/95';
 
 interface MapControlsProps {
   insets: Insets;
@@ -14,11 +22,23 @@ interface MapControlsProps {
 /** The controls that float over the map's clear area. */
 export const MapControls = ({ insets }: MapControlsProps): ReactElement => (
   <View pointerEvents="box-none" className="absolute" style={insets}>
-    <ControlGroup id="status" className="left-3 right-16 top-2 max-w-sm gap-1.5">
-      <MapHints />
-    </ControlGroup>
-    <ControlGroup id="chips" className="bottom-7 left-3 items-start">
+    <ControlGroup id="chips" className="bottom-14 left-3 items-start">
       <ShadowChip />
+    </ControlGroup>
+    <ControlGroup id="pin" className={`left-3 ${PILL_CLASSES}`}>
+      <PinButtons />
+    </ControlGroup>
+    <ControlGroup id="tools" className={`right-3 ${PILL_CLASSES}`}>
+      <MapTypeButton />
+    </ControlGroup>
+    <ControlGroup id="status" className="inset-x-16 top-2 max-w-md gap-1">
+      <MapHints />
+      <MapTypeNotice />
+      <MapStatus />
+    </ControlGroup>
+    <ControlGroup id="actions" className="bottom-4 right-3 flex-row items-center gap-2">
+      <CompassButton />
+      <MyPositionButton />
     </ControlGroup>
   </View>
 );

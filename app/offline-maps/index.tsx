@@ -1,0 +1,1 @@
+export { OfflineMapsScreen as default } from '@/screens/offline-maps/OfflineMapsScreen';

@@ -1,0 +1,1 @@
+export { RegionEditorScreen as default } from '@/screens/offline-maps/RegionEditorScreen';

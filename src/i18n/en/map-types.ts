@@ -1,0 +1,25 @@
+export const mapTypes = {
+  title: 'Map type',
+  open: 'Map type and overlays',
+  name: {
+    standard: 'Standard',
+    satellite: 'Satellite',
+    hybrid: 'Hybrid',
+    terrain: 'Terrain',
+    cycleTopo: 'Cycling topo',
+    osm: 'Open street map',
+    offline: 'Offline',
+  },
+  latitudeNote: 'Topographic maps cover only 60°N to 47°S.',
+  latitudeFallback: 'Showing the standard map. Topographic maps cover only 60°N to 47°S.',
+  noRegions: 'No offline maps yet. Tap to download one while you have a connection.',
+  outsideRegions: 'The pin is outside your offline maps. Tap to see them.',
+  openStreetMapCredit: '© OpenStreetMap contributors',
+  status: {
+    offline: 'Offline',
+    offlineOutline: 'Offline · outline map',
+    failed: 'Map unavailable · Retry',
+    noToken: 'Outline map only',
+    loading: 'Loading the map',
+  },
+};

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListCard } from '@/components/controls/Card';
+import { Icon } from '@/components/controls/Icon';
+import { ListRow } from '@/components/controls/ListRow';
+import { ModalSheet } from '@/components/layout/ModalSheet';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/i18n';
+
+import { MapTypeGrid } from './MapTypeGrid';
+
+interface MapTypeSheetProps {
+  onClose: () => void;
+}
+
+/** The map types, then one row for each overlay. */
+export const MapTypeSheet = ({ onClose }: MapTypeSheetProps): ReactElement => {
+  const { offlinePacks } = useServices();
+  const openOfflineMaps = (): void => {
+    onClose();
+    router.push('/offline-maps');
+  };
+
+  return (
+    <ModalSheet title={t('mapTypes.title')} onClose={onClose}>
+      <MapTypeGrid />
+      <ListCard>
+        {offlinePacks && (
+          <ListRow
+            leading={<Icon name="download-outline" />}
+            title={t('offline.title')}
+            detail={t('offline.rowDetail')}
+            hasChevron
+            onPress={openOfflineMaps}
+          />
+        )}
+      </ListCard>
+    </ModalSheet>
+  );
+};
