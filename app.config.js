@@ -5,6 +5,21 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'app.ridgelight';
 const BACKGROUND_COLOR = '#0a0a0a';
 
+const KML_DOCUMENT_TYPES = [
+  {
+    extension: 'kml',
+    identifier: 'com.google.earth.kml',
+    mimeType: 'application/vnd.google-earth.kml+xml',
+    conformsTo: 'public.xml',
+  },
+  {
+    extension: 'kmz',
+    identifier: 'com.google.earth.kmz',
+    mimeType: 'application/vnd.google-earth.kmz',
+    conformsTo: 'public.data',
+  },
+];
+
 // Absolute paths let dev/app.config.js reuse this file.
 const resolvePath = (relativePath) => path.join(__dirname, relativePath);
 
@@ -22,9 +37,48 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // iOS then hands over a copy, which needs no security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: KML_DOCUMENT_TYPES.map(({ extension, identifier }) => ({
+        CFBundleTypeName: extension.toUpperCase(),
+        CFBundleTypeRole: 'Viewer',
+        LSHandlerRank: 'Alternate',
+        LSItemContentTypes: [identifier],
+      })),
+      UTImportedTypeDeclarations: KML_DOCUMENT_TYPES.map(
+        ({ extension, identifier, mimeType, conformsTo }) => ({
+          UTTypeIdentifier: identifier,
+          UTTypeDescription: extension.toUpperCase(),
+          UTTypeConformsTo: [conformsTo],
+          UTTypeTagSpecification: {
+            'public.filename-extension': [extension],
+            'public.mime-type': [mimeType],
+          },
+        }),
+      ),
+    },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: KML_DOCUMENT_TYPES.map(({ mimeType }) => ({ scheme: 'content', mimeType })),
+      },
+      // Some apps give KML a generic type, so the file name is matched too.
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: KML_DOCUMENT_TYPES.map(({ extension }) => ({
+          scheme: 'content',
+          host: '*',
+          mimeType: '*/*',
+          pathPattern: `.*\\\\.${extension}`,
+        })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/images/adaptive-icon.png'),
       backgroundColor: BACKGROUND_COLOR,

@@ -7,6 +7,7 @@ import { loadLocations } from './locations';
 import { startOfflineRegions } from './offline-regions';
 import { startPin } from './pin';
 import { startCompass } from './position';
+import { startRecentSearches } from './recent-searches';
 import { startSettings } from './settings';
 import { startTime } from './time';
 
@@ -22,6 +23,7 @@ const STARTUP_STEPS: StartupStep[] = [
   startTime,
   startCompass,
   startOfflineRegions,
+  startRecentSearches,
 ];
 
 export const startApp = async (services: Services): Promise<Unsubscribe> => {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { SORT_ORDERS } from './locations/query-locations';
+
 export const OBSERVER_HEIGHT_LIMITS_M = { min: 0, max: 1000 };
 export const OBJECT_HEIGHT_LIMITS_M = { min: 0.1, max: 9000 };
 
@@ -29,6 +31,7 @@ export const settingsSchema = z.object({
   shadowObjectHeightM: z.number().min(OBJECT_HEIGHT_LIMITS_M.min).max(OBJECT_HEIGHT_LIMITS_M.max).catch(100),
   isPinLocked: z.boolean().catch(false),
   isRedScreen: z.boolean().catch(false),
+  locationSortOrder: z.enum(SORT_ORDERS).catch('name'),
   dismissedHintIds: z.array(z.string()).catch([]),
 });
 

@@ -29,6 +29,9 @@ export const formatAzimuth = (
 export const formatCompassPoint = (azimuthDeg: number): string =>
   COMPASS_POINTS[Math.round(normalizeDeg(azimuthDeg) / 22.5) % COMPASS_POINTS.length]!;
 
+/** Six decimals resolve 0.1 m. */
+export const PRECISE_COORDINATE_DIGIT_COUNT = 6;
+
 /** Formats as plain decimal degrees, which other map apps accept when pasted. */
 export const formatCoordinates = ({ lat, lon }: Coordinates, fractionDigits = 4): string =>
   `${lat.toFixed(fractionDigits)}, ${lon.toFixed(fractionDigits)}`;

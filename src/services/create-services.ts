@@ -9,6 +9,8 @@ import type { AppConfig } from './app-config';
 import { createCompassService } from './compass.adapter';
 import { createConnectivityService } from './connectivity.service';
 import { createDeviceService } from './device.service';
+import { createDocumentService } from './document.service';
+import { createHandoffService } from './handoff.service';
 import { createMapService } from './map.service';
 import { createMapSources } from './map-sources';
 import { createOfflinePackService } from './offline-pack.adapter';
@@ -26,7 +28,9 @@ export const createServices = (config: AppConfig): Services => {
     connectivity: createConnectivityService(),
     createUuid: randomUUID,
     device,
+    documents: createDocumentService(),
     getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
+    handoff: createHandoffService(),
     map: createMapService(config.mapboxToken),
     mapSources: createMapSources(config),
     offlinePacks: createOfflinePackService(),

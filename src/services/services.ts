@@ -4,6 +4,8 @@ import type { Storage } from '@/storage/storage';
 import type { CompassService } from './compass.service';
 import type { ConnectivityService } from './connectivity.service';
 import type { DeviceService } from './device.service';
+import type { DocumentService } from './document-types';
+import type { HandoffService } from './handoff.service';
 import type { MapService } from './map.service';
 import type { MapSources } from './map-sources';
 import type { OfflinePackService } from './offline-pack.service';
@@ -15,8 +17,10 @@ export interface Services extends Storage {
   connectivity: ConnectivityService;
   createUuid: () => string;
   device: DeviceService;
+  documents: DocumentService;
   /** Where the first launch opens. */
   getInitialPlace: () => Town;
+  handoff: HandoffService;
   map: MapService;
   mapSources: MapSources;
   offlinePacks: OfflinePackService | null;

@@ -7,9 +7,15 @@ export interface LocationsState {
   ownerAccountId: string | null;
   /** The owner's locations that are not deleted, in no particular order. */
   locations: Location[];
+  /** The location that was opened last. It names the pin when several share one spot. */
+  selectedLocationId: string | null;
 }
 
-export const useLocationsStore = create<LocationsState>(() => ({ ownerAccountId: null, locations: [] }));
+export const useLocationsStore = create<LocationsState>(() => ({
+  ownerAccountId: null,
+  locations: [],
+  selectedLocationId: null,
+}));
 
 /** Adds or replaces each of `changed` by id, and removes those that are deleted. */
 export const mergeLocations = (changed: Location[]): void =>

@@ -5,6 +5,8 @@ import { createStorage } from '@/storage/storage';
 
 import { createFakeConnectivity } from './fake-connectivity';
 import { createFakeDevice } from './fake-device';
+import { createFakeDocuments } from './fake-documents';
+import { createFakeHandoff } from './fake-handoff';
 import { createFakeOfflinePacks } from './fake-offline-packs';
 import { createFakeCompass, createFakePosition } from './fake-position';
 import { openTestConnection } from './sqlite';
@@ -15,7 +17,9 @@ export const createFakeServices = (overrides = {}) => ({
   connectivity: createFakeConnectivity(),
   createUuid: randomUUID,
   device: createFakeDevice(),
+  documents: createFakeDocuments(),
   getInitialPlace: () => ({ name: 'London', lat: 51.5, lon: -0.13 }),
+  handoff: createFakeHandoff(),
   map: createMapService('pk.test'),
   mapSources: {
     hillshadeUrl: 'mapbox://mapbox.mapbox-terrain-dem-v1',

@@ -33,6 +33,24 @@ jest.mock('expo-linking', () => ({
   resolveScheme: () => 'ridgelight',
 }));
 
+// A FlashList renders no rows until it has been measured.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 760 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 760 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
+// This loads the real library without Node's Buffer, as on a phone. With it, the library mistakes
+// Expo's UTF-8-only TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = Buffer;
+  return encoding;
+});
+
 // require.context is a Metro feature.
 jest.mock('@/route-context', () => ({
   routeContext: jest

@@ -38,7 +38,7 @@ const TILE_SIZE_PX = 512;
 /** Mapbox's vertical field of view, 36.87°, puts the camera 1.5 view heights from the center. */
 const CAMERA_DISTANCE_PER_HEIGHT = 1.5;
 
-const getWorldSizePx = (zoom: number): number => TILE_SIZE_PX * 2 ** zoom;
+export const getWorldSizePx = (zoom: number): number => TILE_SIZE_PX * 2 ** zoom;
 
 const rotatePoint = ({ x, y }: ScreenPoint, angleDeg: number): ScreenPoint => {
   const cos = Math.cos(toRadians(angleDeg));

@@ -1,8 +1,10 @@
 export { astronomy } from './astronomy';
 export { common } from './common';
 export { details } from './details';
+export { kml } from './kml';
 export { locations } from './locations';
 export { map } from './map';
+export { placeSearch } from './place-search';
 export { settings } from './settings';
 export { mapTypes } from './map-types';
 export { offline } from './offline';

@@ -12,6 +12,7 @@ import { mainCameraStore } from '@/stores/camera.store';
 import { MyPositionDot } from './overlays/MyPositionDot';
 import { OfflineRegionOutlines } from './overlays/OfflineRegionOutlines';
 import { PlanOverlays } from './overlays/PlanOverlays';
+import { SavedLocationMarkers } from './saved-locations/SavedLocationMarkers';
 
 interface PlannerMapProps {
   insets: Insets;
@@ -37,6 +38,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       {mapType === 'offline' && <OfflineRegionOutlines />}
       <MyPositionDot />
       <PlanOverlays />
+      <SavedLocationMarkers />
       <PrimaryPin />
     </BaseMap>
   );

@@ -1,0 +1,1 @@
+export { redirectIncomingDocument as redirectSystemPath } from '@/actions/incoming-document';

@@ -1,0 +1,1 @@
+export { EditLocationScreen as default } from '@/screens/location-editor/EditLocationScreen';

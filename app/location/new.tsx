@@ -1,0 +1,1 @@
+export { NewLocationScreen as default } from '@/screens/location-editor/NewLocationScreen';

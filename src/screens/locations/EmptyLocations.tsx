@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { importPickedKml } from '@/actions/import-kml';
+import { openNewLocationEditor } from '@/actions/location-navigation';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { ScreenScrollView } from '@/components/layout/Screen';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/i18n';
+
+import { useIsImporting } from './use-is-importing';
+
+export const EmptyLocations = (): ReactElement => {
+  const services = useServices();
+  return (
+    <ScreenScrollView>
+      <EmptyState title={t('locations.empty.title')} message={t('locations.empty.message')}>
+        <ActionButton
+          icon="bookmark-plus-outline"
+          label={t('locations.savePin')}
+          onPress={openNewLocationEditor}
+        />
+        <ActionButton
+          icon="tray-arrow-down"
+          variant="secondary"
+          label={t('kml.import.action')}
+          isDisabled={useIsImporting()}
+          onPress={() => void importPickedKml(services)}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+};

@@ -1,0 +1,32 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { importIncomingKml } from '@/actions/import-kml';
+import { Screen } from '@/components/layout/Screen';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/i18n';
+import { useKmlImportStore } from '@/stores/kml-import.store';
+import { useLocationsStore } from '@/stores/locations.store';
+
+import { EmptyLocations } from './EmptyLocations';
+import { ImportStatusCard } from './ImportStatusCard';
+import { LocationList } from './LocationList';
+import { SyncChip } from './SyncChip';
+import { useIsImporting } from './use-is-importing';
+
+export const LocationsScreen = (): ReactElement => {
+  const services = useServices();
+  const isEmpty = useLocationsStore((state) => state.locations.length === 0);
+  const incomingUri = useKmlImportStore((state) => state.incomingUri);
+  const isImporting = useIsImporting();
+
+  useEffect(() => {
+    if (incomingUri && !isImporting) void importIncomingKml(services);
+  }, [services, incomingUri, isImporting]);
+
+  return (
+    <Screen kind="tab" title={t('locations.title')} headerAccessory={<SyncChip />}>
+      <ImportStatusCard />
+      {isEmpty ? <EmptyLocations /> : <LocationList />}
+    </Screen>
+  );
+};

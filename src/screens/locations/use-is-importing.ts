@@ -1,0 +1,3 @@
+import { useKmlImportStore } from '@/stores/kml-import.store';
+
+export const useIsImporting = (): boolean => useKmlImportStore((state) => state.status?.phase === 'running');

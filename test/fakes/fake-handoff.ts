@@ -1,0 +1,4 @@
+export const createFakeHandoff = () => ({
+  copyText: jest.fn(async () => undefined),
+  openInMaps: jest.fn(async () => undefined),
+});
