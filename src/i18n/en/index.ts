@@ -9,3 +9,4 @@ export { settings } from './settings';
 export { mapTypes } from './map-types';
 export { offline } from './offline';
 export { position } from './position';
+export { about } from './about';

@@ -1,5 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ListCard } from '@/components/controls/Card';
+import { Icon } from '@/components/controls/Icon';
+import { ListRow } from '@/components/controls/ListRow';
 import { Section } from '@/components/controls/Section';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
@@ -26,6 +30,14 @@ export const SettingsScreen = (): ReactElement => {
         </Section>
         <CalculationSettings />
         <TimelineBandSettings />
+        <ListCard>
+          <ListRow
+            leading={<Icon name="information-outline" />}
+            title={t('about.title')}
+            hasChevron
+            onPress={() => router.push('/about')}
+          />
+        </ListCard>
       </ScreenScrollView>
     </Screen>
   );
