@@ -58,6 +58,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The Scene type annotates each scene's functions.
+    files: ['scripts/screenshots/scenes/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     ignores: TEST_FILES,
     rules: {

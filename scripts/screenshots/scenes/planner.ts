@@ -30,5 +30,6 @@ export const scenes: Scene[] = [
     prepare: openDetails,
   },
   { name: 'settings', path: '/settings' },
+  { name: 'about', path: '/about' },
   { name: 'not-found', path: '/missing' },
 ];

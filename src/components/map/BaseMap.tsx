@@ -1,11 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { useElementSize } from '@/hooks/use-element-size';
 import { usePalette } from '@/hooks/use-palette';
 import { useServices } from '@/hooks/use-services';
 
-import { CameraContext } from './camera-context';
+import { CameraContext, getInitialCamera } from './camera-context';
 import { HillshadeOverlay } from './HillshadeOverlay';
 import type { MapCanvasProps } from './map-props';
 import { MapCanvas } from './MapCanvas';
@@ -40,6 +40,7 @@ export const BaseMap = ({
   const { hasFailed, ...loadHandlers } = useStyleFallback(requestedStyle, cameraStore);
   const activeStyle = hasFailed ? null : requestedStyle;
 
+  useLayoutEffect(() => cameraStore.setState({ camera: getInitialCamera(cameraStore) }), [cameraStore]);
   useEffect(
     () => cameraStore.setState({ viewport: { width, height, insets } }),
     [cameraStore, width, height, insets],

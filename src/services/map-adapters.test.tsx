@@ -1,0 +1,190 @@
+import * as ExpoLocation from 'expo-location';
+import * as ScreenOrientation from 'expo-screen-orientation';
+import { Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+
+import { createCompassService } from './compass.adapter';
+import { createMapService } from './map.service';
+import { createMapSources } from './map-sources';
+import { createOfflinePackService } from './offline-pack.adapter';
+import { createPositionService } from './position.service';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(),
+}));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual('expo-screen-orientation'),
+  getOrientationAsync: jest.fn(),
+  addOrientationChangeListener: () => ({ remove: () => undefined }),
+}));
+
+const { RNMBXModule, RNMBXOfflineModule } = NativeModules;
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('the Mapbox setup', () => {
+  it('switches telemetry off after setting the token', () => {
+    createMapService('pk.test');
+
+    expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+    expect(RNMBXModule.setTelemetryEnabled.mock.invocationCallOrder[0]).toBeGreaterThan(
+      RNMBXModule.setAccessToken.mock.invocationCallOrder[0],
+    );
+  });
+
+  it('sends its User-Agent for a pattern that matches a whole OpenStreetMap URL', () => {
+    RNMBXModule.addCustomHeaderWithOptions = jest.fn();
+
+    createMapSources({ mapboxToken: null, openStreetMapTileUrl: 'https://tiles.test/{z}/{x}/{y}.png' });
+
+    const [name, value, { urlRegexp }] = RNMBXModule.addCustomHeaderWithOptions.mock.lastCall;
+    expect([name, value]).toEqual(['User-Agent', expect.stringMatching(/^Ridgelight\//)]);
+    expect(new RegExp(urlRegexp).exec('https://tiles.test/1/2/3.png')[0]).toBe(
+      'https://tiles.test/1/2/3.png',
+    );
+  });
+});
+
+// These tests run the library's real offline manager over a mock of its native module.
+describe('the offline pack adapter', () => {
+  let packCount = 0;
+
+  const emit = (eventName, payload) => DeviceEventEmitter.emit(eventName, { payload });
+
+  const startDownload = async ({
+    exists = false,
+    initialStatus = { state: 'Active', percentage: null },
+  } = {}) => {
+    const name = `pack-${packCount++}`;
+    const nativePack = { metadata: JSON.stringify({ name }) };
+    Object.assign(RNMBXOfflineModule, {
+      getPacks: async () => (exists ? [nativePack] : []),
+      createPack: jest.fn(async () => nativePack),
+      resumePackDownload: jest.fn(async () => undefined),
+      getPackStatus: async () => initialStatus,
+    });
+    const onProgress = jest.fn();
+    const abortController = new AbortController();
+    const pack = {
+      name,
+      styleUrl: 'mapbox://styles/mapbox/streets-v12',
+      bounds: [1, 2, 3, 4],
+      minZoom: 0,
+      maxZoom: 14,
+    };
+    const download = createOfflinePackService().downloadPack(pack, onProgress, abortController.signal);
+    await jest.advanceTimersByTimeAsync(0);
+    return { name, download, onProgress, abortController };
+  };
+
+  it('creates the pack with both zooms and the north-east corner first', async () => {
+    await startDownload();
+
+    const [{ bounds, minZoom, maxZoom }] = RNMBXOfflineModule.createPack.mock.lastCall;
+    expect(JSON.parse(bounds).features.map(({ geometry }) => geometry.coordinates)).toEqual([
+      [3, 4],
+      [1, 2],
+    ]);
+    expect([minZoom, maxZoom]).toEqual([0, 14]);
+  });
+
+  it('reports progress as a fraction', async () => {
+    const { name, onProgress } = await startDownload();
+
+    emit('Progress', { name, state: 'Active', percentage: 25, completedResourceSize: 1000 });
+
+    expect(onProgress).toHaveBeenLastCalledWith({ fraction: 0.25, bytes: 1000 });
+  });
+
+  it('resolves to the size when the state becomes complete', async () => {
+    const { name, download } = await startDownload();
+
+    emit('Progress', { name, state: 'Complete', percentage: 100, completedResourceSize: 4000 });
+
+    await expect(download).resolves.toBe(4000);
+  });
+
+  it('resolves for a pack that completed before createPack returned', async () => {
+    const { download } = await startDownload({
+      initialStatus: { state: 'Complete', completedResourceSize: 7 },
+    });
+
+    await expect(download).resolves.toBe(7);
+  });
+
+  it('rejects on an error event', async () => {
+    const { name, download } = await startDownload();
+
+    emit('Error', { name, message: 'Tile count exceeded' });
+
+    await expect(download).rejects.toThrow('Tile count exceeded');
+  });
+
+  it('rejects on abort', async () => {
+    const { download, abortController } = await startDownload();
+
+    abortController.abort();
+
+    await expect(download).rejects.toThrow('aborted');
+  });
+
+  it('resumes an existing pack instead of creating it again', async () => {
+    const { name } = await startDownload({ exists: true });
+
+    expect(RNMBXOfflineModule.resumePackDownload).toHaveBeenCalledWith(name);
+    expect(RNMBXOfflineModule.createPack).not.toHaveBeenCalled();
+  });
+});
+
+describe('the position adapter', () => {
+  const requestFix = async ({ isEnabled = true, granted = true, getPosition = null }) => {
+    ExpoLocation.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
+    ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted });
+    ExpoLocation.getCurrentPositionAsync.mockImplementation(getPosition);
+    const result = createPositionService().requestFix();
+    await jest.runAllTimersAsync();
+    return result;
+  };
+
+  it('returns the fix with its accuracy', async () => {
+    const getPosition = async () => ({ coords: { latitude: 1, longitude: 2, accuracy: 3 } });
+
+    expect(await requestFix({ getPosition })).toEqual({ fix: { lat: 1, lon: 2, accuracyM: 3 } });
+  });
+
+  it.each([
+    ['services are off', { isEnabled: false }, 'servicesOff'],
+    ['permission is denied', { granted: false }, 'permissionDenied'],
+    ['the provider rejects', { getPosition: () => Promise.reject(new Error('Unavailable.')) }, 'noFix'],
+    ['the provider never answers', { getPosition: () => new Promise(() => undefined) }, 'noFix'],
+  ])('names the failure when %s', async (_label, setup, failure) => {
+    expect(await requestFix(setup)).toEqual({ failure });
+  });
+});
+
+describe('the compass adapter', () => {
+  it("asks the sensor that detects this platform's magnetometer", async () => {
+    jest.spyOn(Magnetometer, 'isAvailableAsync').mockResolvedValue(Platform.OS === 'ios');
+    jest.spyOn(MagnetometerUncalibrated, 'isAvailableAsync').mockResolvedValue(Platform.OS !== 'ios');
+
+    expect(await createCompassService().checkHasMagnetometer()).toBe(false);
+  });
+
+  it.each([
+    ['PORTRAIT_UP', 350],
+    ['LANDSCAPE_RIGHT', 80],
+    ['LANDSCAPE_LEFT', 260],
+  ])('reports the magnetic heading of the screen top in %s', async (orientation, expectedDeg) => {
+    ScreenOrientation.getOrientationAsync.mockResolvedValue(ScreenOrientation.Orientation[orientation]);
+    const listener = jest.fn();
+    await createCompassService().watchMagneticHeading(listener);
+
+    ExpoLocation.watchHeadingAsync.mock.lastCall[0]({ magHeading: 350, trueHeading: -1 });
+
+    expect(listener).toHaveBeenCalledWith(expectedDeg);
+  });
+});
