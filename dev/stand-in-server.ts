@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { DEFAULT_RATE_LIMITS } from '../server/config';
 import { createServer } from '../server/create-server';
 import { loadGeocoder } from '../server/geocoder/load-geocoder';
+import { sampleMapPlugin } from './sample-map/sample-map.plugin';
 import { createInMemoryRepositories } from './server/in-memory-repositories';
 import { createTerminalMailer } from './server/terminal-mailer';
 
@@ -26,5 +27,6 @@ export const createStandInServer = async (): Promise<FastifyInstance> => {
     },
   );
   mailer.registerRoutes(server);
+  await server.register(sampleMapPlugin);
   return server;
 };

@@ -1,8 +1,18 @@
-import type { MapService } from '@/services/map.service';
+import type { BaseStyleId, MapService } from '@/services/map.service';
 
 import { loadSampleRenderer } from './sample-renderer';
 
-export const createSampleMapService = (_standInUrl: string): MapService => ({
-  styleUrls: null,
-  loadWebRenderer: loadSampleRenderer,
-});
+export const createSampleMapService = (standInUrl: string): MapService => {
+  const getStyleUrl = (styleId: BaseStyleId): string => `${standInUrl}/sample-map/styles/${styleId}`;
+  return {
+    styleUrls: {
+      streets: getStyleUrl('streets'),
+      satellite: getStyleUrl('satellite'),
+      hybrid: getStyleUrl('hybrid'),
+      light: getStyleUrl('light'),
+      outdoors: getStyleUrl('outdoors'),
+      dark: getStyleUrl('dark'),
+    },
+    loadWebRenderer: loadSampleRenderer,
+  };
+};

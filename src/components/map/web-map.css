@@ -5,18 +5,18 @@
 }
 
 /* The logo and the credit sit together at the bottom left, clear of the panels. */
-.web-map [class$='-ctrl-bottom-left'],
-.web-map [class$='-ctrl-bottom-right'] {
+.web-map [class*='-ctrl-bottom-left'],
+.web-map [class*='-ctrl-bottom-right'] {
   right: auto;
   bottom: var(--map-inset-bottom);
   left: var(--map-inset-left);
 }
 
-.web-map:has(a[class*='-ctrl-logo']) [class$='-ctrl-bottom-right'] {
+.web-map:has(a[class*='-ctrl-logo']) [class*='-ctrl-bottom-right'] {
   margin-left: 96px;
 }
 
-.web-map [class$='-ctrl-bottom-right'] > [class*='-ctrl-attrib'] {
+.web-map [class*='-ctrl-bottom-right'] > [class*='-ctrl-attrib'] {
   margin: 0 0 8px 8px;
   border-radius: 12px;
   background-color: rgb(var(--color-surface) / 0.8);

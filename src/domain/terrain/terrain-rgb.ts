@@ -1,0 +1,21 @@
+// The format of Mapbox Terrain-RGB: https://docs.mapbox.com/data/tilesets/guides/access-elevation-data/
+const BASE_ELEVATION_M = -10_000;
+const STEPS_PER_METER = 10;
+
+export const decodeTerrainRgb = (rgbaPixels: ArrayLike<number>): Float32Array => {
+  const elevationsM = new Float32Array(rgbaPixels.length / 4);
+  for (let index = 0, offset = 0; index < elevationsM.length; index++, offset += 4) {
+    const stepCount = (rgbaPixels[offset]! << 16) | (rgbaPixels[offset + 1]! << 8) | rgbaPixels[offset + 2]!;
+    elevationsM[index] = BASE_ELEVATION_M + stepCount / STEPS_PER_METER;
+  }
+  return elevationsM;
+};
+
+export const encodeTerrainRgb = (elevationsM: Float32Array): Uint8Array => {
+  const rgbaPixels = new Uint8Array(elevationsM.length * 4);
+  const view = new DataView(rgbaPixels.buffer);
+  elevationsM.forEach((elevationM, index) =>
+    view.setUint32(index * 4, Math.round((elevationM - BASE_ELEVATION_M) * STEPS_PER_METER) * 256 + 255),
+  );
+  return rgbaPixels;
+};
