@@ -4,16 +4,19 @@ import type { Location } from '@/domain/locations/location';
 import { useLocationsStore } from '@/stores/locations.store';
 
 import { openMap } from './navigation';
-import { goToPlace } from './pin';
+import { goToPlace, movePin } from './pin';
 
-/** Moves the pin to a saved location. The top bar reads its name from the list, so it follows edits. */
-export const selectLocation = (location: Location): void => {
+// Neither action gives the pin a place name: the top bar reads it from the list, so it follows edits.
+
+/** For a press on a marker. Like any gesture on the map, it leaves a locked pin where it is. */
+export const movePinToLocation = (location: Location): void => {
   useLocationsStore.setState({ selectedLocationId: location.id });
-  goToPlace(location);
+  movePin(location);
 };
 
 export const showLocationOnMap = (location: Location): void => {
-  selectLocation(location);
+  useLocationsStore.setState({ selectedLocationId: location.id });
+  goToPlace(location);
   openMap();
 };
 

@@ -58,10 +58,11 @@ const parseAngle = (text: string): Angle | null => {
   return isContradictory ? null : { valueDeg: isNegative ? 0 - magnitudeDeg : magnitudeDeg, axis };
 };
 
-/** The latitude comes first, unless both angles name their axis. */
+/** Both angles name their axis, or neither does and the latitude is first. "N 38 44" is a single angle. */
 const combineAngles = (first: Angle, second: Angle): Coordinates | null => {
   if (first.axis === 'lon' && second.axis === 'lat') return { lat: second.valueDeg, lon: first.valueDeg };
-  return first.axis === 'lon' || second.axis === 'lat' ? null : { lat: first.valueDeg, lon: second.valueDeg };
+  const isInOrder = first.axis === 'lat' && second.axis === 'lon';
+  return isInOrder || (!first.axis && !second.axis) ? { lat: first.valueDeg, lon: second.valueDeg } : null;
 };
 
 /** Returns the reading of `text` for each position at which it divides into two angles. */

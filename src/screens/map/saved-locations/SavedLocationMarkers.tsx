@@ -1,7 +1,7 @@
 import type { Feature } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
 
-import { selectLocation } from '@/actions/location-navigation';
+import { movePinToLocation } from '@/actions/location-navigation';
 import { useCameraStore } from '@/components/map/camera-context';
 import { VectorOverlay } from '@/components/map/VectorOverlay';
 import { computeFittingCamera } from '@/domain/geodesy/map-camera';
@@ -43,7 +43,7 @@ export const SavedLocationMarkers = (): ReactElement => {
     } else {
       // Repeated presses step through locations that share one spot.
       const currentIndex = members.findIndex((member) => member === pinLocation);
-      selectLocation(members[currentIndex + 1] ?? members[0]);
+      movePinToLocation(members[currentIndex + 1] ?? members[0]);
     }
   };
 

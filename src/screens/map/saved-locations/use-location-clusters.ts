@@ -19,6 +19,9 @@ const PAN_STEP_PX = 128;
 const PITCHED_RANGE_FACTOR = 3;
 const MAX_FLAT_PITCH_DEG = 15;
 
+/** Up to this many locations are all drawn, so that none appears late during a long camera move. */
+const MAX_UNCLIPPED_COUNT = 300;
+
 const selectWindow = ({
   camera,
   viewport,
@@ -31,11 +34,12 @@ const selectWindow = ({
   return [Math.round(x / step) * step, Math.round(y / step) * step, zoom, halfSizePx];
 };
 
-/** Returns the clusters in and around the view. */
+/** Returns the clusters at the current zoom: of a long list, only those in and around the view. */
 export const useLocationClusters = (): LocationCluster[] => {
   const locations = useLocationsStore((state) => state.locations);
   const points = useMemo(() => projectLocations(locations), [locations]);
-  const [x, y, zoom, halfSizePx] = useCamera(useShallow(selectWindow));
+  const [x, y, zoom, viewRangePx] = useCamera(useShallow(selectWindow));
+  const halfSizePx = points.length > MAX_UNCLIPPED_COUNT ? viewRangePx : Infinity;
   return useMemo(
     () => clusterLocations(points, { center: { x, y }, zoom, halfSizePx }),
     [points, x, y, zoom, halfSizePx],

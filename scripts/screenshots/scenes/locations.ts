@@ -1,0 +1,136 @@
+import type { Page } from 'playwright-core';
+
+import { pressButton, pressTab, type Scene } from '../scene';
+
+type SamplePoint = [name: string, lat: number, lon: number, notes?: string];
+
+const SAMPLE_POINTS: SamplePoint[] = [
+  ['Gosaikunda shore', 28.0837, 85.3925, 'Still water until 07:00. Tripod on the flat rock by the shrine.'],
+  ['Cholang Pati', 28.1032, 85.3712],
+  ['Prayer flags', 28.0842, 85.3701],
+  ['Prayer flags, upper', 28.0849, 85.3708],
+  ['Stone hut', 28.0836, 85.3712],
+  ['Große Föhre am Grat', 47.4456, 11.0123],
+  ['Adventdalen', 78.2, 15.83],
+  [
+    'Second hairpin above the hut, park on the left and follow the fence until the three towers',
+    46.905,
+    12.505,
+  ],
+];
+
+const createKml = (points: SamplePoint[]): string =>
+  `<kml><Document><Placemark><name>Track</name></Placemark>${points
+    .map(
+      ([name, lat, lon, notes = '']) =>
+        `<Placemark><name>${name}</name><description>${notes}</description><Point><coordinates>${lon},${lat}</coordinates></Point></Placemark>`,
+    )
+    .join('')}</Document></kml>`;
+
+const createManyPoints = (count: number): SamplePoint[] =>
+  Array.from({ length: count }, (_, index) => [
+    `Spot ${index + 1}`,
+    28.0925 + Math.sqrt(index) * 0.002 * Math.sin(index * 2.4),
+    85.3799 + Math.sqrt(index) * 0.002 * Math.cos(index * 2.4),
+  ]);
+
+const pickFile = async (page: Page, content: string): Promise<void> => {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Import a KML file');
+  await (
+    await fileChooser
+  ).setFiles({ name: 'spots.kml', mimeType: 'text/xml', buffer: Buffer.from(content) });
+};
+
+const importPoints = async (page: Page, points = SAMPLE_POINTS): Promise<void> => {
+  await pickFile(page, createKml(points));
+  await page.getByText(/locations added/).waitFor({ timeout: 90_000 });
+  await pressButton(page, 'Dismiss');
+};
+
+const openEditor = async (page: Page): Promise<void> => {
+  await pressButton(page, 'More for Cholang Pati');
+  await pressButton(page, /Edit$/);
+};
+
+const fillField = (page: Page, label: string, text: string): Promise<void> =>
+  page.getByLabel(label, { exact: true }).last().fill(text);
+
+const search = (page: Page, text: string): Promise<void> =>
+  fillField(page, 'Place, coordinates or map link', text);
+
+/** A scene that starts on the Locations tab with the sample points saved. */
+const createListScene = (name: string, prepare?: Scene['prepare']): Scene => ({
+  name,
+  path: '/locations',
+  prepare: async (page: Page): Promise<void> => {
+    await importPoints(page);
+    await prepare?.(page);
+  },
+});
+
+export const scenes: Scene[] = [
+  { name: 'locations-empty', path: '/locations' },
+  createListScene('locations-list', (page) => pressTab(page, 'Distance')),
+  createListScene('locations-no-match', (page) => fillField(page, 'Search locations', 'lighthouse')),
+  createListScene('locations-menu', async (page) => {
+    await pressTab(page, 'Distance');
+    await pressButton(page, 'More for Gosaikunda shore');
+  }),
+  createListScene('locations-markers', (page) => pressTab(page, 'Map')),
+  {
+    name: 'locations-markers-dense',
+    path: '/locations',
+    prepare: async (page: Page): Promise<void> => {
+      await importPoints(page, createManyPoints(10_000));
+      await pressTab(page, 'Map');
+    },
+  },
+  {
+    name: 'locations-import-result',
+    path: '/locations',
+    prepare: (page) => pickFile(page, createKml([...SAMPLE_POINTS, ...SAMPLE_POINTS.slice(0, 2)])),
+  },
+  { name: 'locations-import-unsupported', path: '/locations', prepare: (page) => pickFile(page, '<gpx/>') },
+  { name: 'locations-pin-saved', prepare: (page) => pressButton(page, 'Save this spot') },
+  createListScene('location-editor', openEditor),
+  {
+    name: 'location-editor-errors',
+    path: '/location/new',
+    prepare: async (page: Page): Promise<void> => {
+      await fillField(page, 'Name', '');
+      await fillField(page, 'Coordinates', '151.2, -33.8');
+      await pressButton(page, /^Save$/);
+    },
+  },
+  createListScene('location-editor-discard', async (page) => {
+    await openEditor(page);
+    await fillField(page, 'Notes', 'Tea house opens at five.');
+    await pressButton(page, 'Back');
+  }),
+  { name: 'location-editor-missing', path: '/location/unknown' },
+  {
+    name: 'search-start',
+    prepare: async (page: Page): Promise<void> => {
+      await pressButton(page, /^Search$/);
+      await search(page, '28.0837, 85.3925');
+      await page.keyboard.press('Enter');
+      await pressButton(page, /^Search$/);
+    },
+  },
+  {
+    name: 'search-coordinates',
+    path: '/search',
+    prepare: (page) => search(page, "N 46° 36.072' E 007° 54.204'"),
+  },
+  createListScene('search-saved', async (page) => {
+    await pressTab(page, 'Map');
+    await pressButton(page, /^Search$/);
+    await search(page, 'prayer');
+  }),
+  {
+    name: 'search-short-link',
+    path: '/search',
+    prepare: (page) => search(page, 'https://maps.app.goo.gl/Example'),
+  },
+];
