@@ -1,0 +1,31 @@
+import type { Location } from '@/domain/locations/location';
+
+import type { Database } from './database';
+import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
+import { type OwnerAccountId, RECORD_LOCAL_EDIT } from './location.repository';
+
+export interface ConflictRepository {
+  /** Resolves to the id of the location that `copyId` conflicts with, or to null. */
+  findOriginalId: (owner: OwnerAccountId, copyId: string) => Promise<string | null>;
+  /** Makes the copy an ordinary location, and resolves to the changed row. */
+  detachCopy: (owner: OwnerAccountId, copyId: string) => Promise<Location[]>;
+}
+
+export const createConflictRepository = (database: Database): ConflictRepository => ({
+  findOriginalId: async (owner, copyId) => {
+    const [row] = await database.query<{ originalId: string | null }>(
+      'SELECT conflict_of AS originalId FROM locations WHERE id = ? AND owner_account_id IS ?',
+      [copyId, owner],
+    );
+    return row?.originalId ?? null;
+  },
+
+  detachCopy: async (owner, copyId) => {
+    const rows = await database.query<LocationRow>(
+      `UPDATE locations SET conflict_of = NULL, ${RECORD_LOCAL_EDIT}
+       WHERE id = ? AND owner_account_id IS ? RETURNING ${LOCATION_COLUMNS}`,
+      [copyId, owner],
+    );
+    return rows.map(toLocation);
+  },
+});
