@@ -12,7 +12,7 @@ const LAUREBINA = { name: 'Laurebina', lat: 28.0925, lon: 85.3799 };
 /** The real services, with stand-ins for those that need an account or a network. */
 export const createDevServices = (): Services => {
   const standInUrl = getStandInUrl();
-  const config = readAppConfig();
+  const config = { ...readAppConfig(), serverUrl: process.env.EXPO_PUBLIC_SERVER_URL || standInUrl };
   const services = createServices(config);
   return {
     ...services,

@@ -17,6 +17,7 @@ const startDevelopment = async (): Promise<void> => {
 Ridgelight is starting.
   Browser: open http://localhost:${port}
   Phone:   install a development build (docs/phone-build.md), then scan the QR code below.
+  Sign in: use any email address. Its code is printed here.
   Map:     ${process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? 'Mapbox' : 'sample data. Set EXPO_PUBLIC_MAPBOX_TOKEN to use Mapbox.'}
 `);
 

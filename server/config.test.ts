@@ -29,5 +29,8 @@ it('treats an empty variable as unset', () => {
 });
 
 it('splits a list of proxies', () => {
-  expect(readServerConfig({ ...VALID, TRUSTED_PROXIES: '10.0.0.0/8, ::1' }).TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
+  expect(readServerConfig({ ...VALID, TRUSTED_PROXIES: '10.0.0.0/8, ::1' }).TRUSTED_PROXIES).toEqual([
+    '10.0.0.0/8',
+    '::1',
+  ]);
 });

@@ -19,9 +19,13 @@ const collectStatuses = async (count, sendRequest) => {
 };
 
 describe('rate limits', () => {
-  const searchThroughProxy = (index) => api.send('GET', '/geocode?q=a', { headers: { 'x-forwarded-for': `192.0.2.${index}` } });
+  const searchThroughProxy = (index) =>
+    api.send('GET', '/geocode?q=a', { headers: { 'x-forwarded-for': `192.0.2.${index}` } });
 
-  it.each([['/auth/code', 204], ['/auth/verify', 401]])('limits %s per IP address', async (url, status) => {
+  it.each([
+    ['/auth/code', 204],
+    ['/auth/verify', 401],
+  ])('limits %s per IP address', async (url, status) => {
     api = await createTestServer({ options: { rateLimits } });
     const sendRequest = () => api.send('POST', url, { body: { email: createEmail(), code: '123456' } });
     expect(await collectStatuses(3, sendRequest)).toEqual([status, status, 429]);
@@ -68,12 +72,17 @@ describe('mail and logs', () => {
 
   it('logs routes without codes, tokens, addresses or search text', async () => {
     let code;
-    api = await createTestServer({ dependencies: { mailer: { sendSignInCode: async (_, value) => (code = value) } } });
+    api = await createTestServer({
+      dependencies: { mailer: { sendSignInCode: async (_, value) => (code = value) } },
+    });
     await requestCode();
     const { token } = (await api.send('POST', '/auth/verify', { body: { email, code } })).body;
     await api.send('GET', '/geocode?q=Matterhorn', { token });
     await api.send('GET', '/plan?name=Matterhorn');
-    await api.send('POST', '/auth/code', { body: `{${email}`, headers: { 'content-type': 'application/json' } });
+    await api.send('POST', '/auth/code', {
+      body: `{${email}`,
+      headers: { 'content-type': 'application/json' },
+    });
     expect(api.logLines.join()).toContain('/geocode');
     expect(api.logLines.join()).not.toMatch(new RegExp(`[^.\\d]${code}\\b|${token}|${email}|Matterhorn`));
   });
@@ -93,9 +102,16 @@ describe('web companion', () => {
   beforeEach(async () => (api = await createTestServer({ options: { webDirectory } })));
   afterAll(() => rmSync(webDirectory, { recursive: true }));
 
-  it.each(['/', '/plan?lat=1&lon=2', '/locations', '/account'])('serves the page for a navigation to %s', async (url) => {
-    expect(await get(url, { accept: 'text/html' })).toMatchObject({ statusCode: 200, body: PAGE, headers: { 'cache-control': 'no-cache' } });
-  });
+  it.each(['/', '/plan?lat=1&lon=2', '/locations', '/account'])(
+    'serves the page for a navigation to %s',
+    async (url) => {
+      expect(await get(url, { accept: 'text/html' })).toMatchObject({
+        statusCode: 200,
+        body: PAGE,
+        headers: { 'cache-control': 'no-cache' },
+      });
+    },
+  );
 
   it('answers 404 for a missing script', async () => {
     expect((await get('/missing.js', { accept: '*/*' })).statusCode).toBe(404);
@@ -109,11 +125,15 @@ describe('web companion', () => {
 
   it('forbids inline scripts, framing and content sniffing', async () => {
     const { headers } = await get('/');
-    expect(headers['content-security-policy']).toMatch(/script-src 'self' 'wasm-unsafe-eval';.*frame-ancestors 'none'/);
+    expect(headers['content-security-policy']).toMatch(
+      /script-src 'self' 'wasm-unsafe-eval';.*frame-ancestors 'none'/,
+    );
     expect(headers['x-content-type-options']).toBe('nosniff');
   });
 
   it('grants no other origin access by default', async () => {
-    expect((await get('/health', { origin: 'https://other.test' })).headers).not.toHaveProperty('access-control-allow-origin');
+    expect((await get('/health', { origin: 'https://other.test' })).headers).not.toHaveProperty(
+      'access-control-allow-origin',
+    );
   });
 });

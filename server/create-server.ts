@@ -47,7 +47,7 @@ export const createServer = async (
   await server.register(rateLimit, { global: false });
 
   await server.register(async (api) => {
-    api.addHook('onRequest', async (_request, reply) => void reply.header('Cache-Control', 'no-store'));
+    api.addHook('preHandler', async (_request, reply) => void reply.header('Cache-Control', 'no-store'));
     for (const registerRoutes of API_ROUTES) registerRoutes(api, context);
   });
   await registerWebCompanion(server, options.webDirectory);

@@ -36,7 +36,9 @@ export const startMailInbox = async (): Promise<MailInbox> => {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     messages,
     readCode: (email) => {
-      const code = messages.findLast(({ recipients }) => recipients.includes(email))?.body.match(/\d{6}/)?.[0];
+      const code = messages
+        .findLast(({ recipients }) => recipients.includes(email))
+        ?.body.match(/\d{6}/)?.[0];
       if (!code) throw new Error(`No code was mailed to ${email}.`);
       return code;
     },

@@ -31,7 +31,9 @@ export const startServerProcess = async (settings: Record<string, string>): Prom
       const address = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (address) resolve(address);
     });
-    void closing.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode}: ${errorOutput}`)));
+    void closing.then(([exitCode]) =>
+      reject(new Error(`The server exited with code ${exitCode}: ${errorOutput}`)),
+    );
   });
   return {
     url,

@@ -19,7 +19,8 @@ export const queryDatabase = async (databaseUrl: string, sql: string): Promise<Q
 
 /** Creates an empty database on the server that DATABASE_URL names. The database in that URL is not changed. */
 export const createTemporaryDatabase = async (): Promise<TemporaryDatabase> => {
-  const advice = 'Start PostgreSQL and set DATABASE_URL to a role that may create databases (docs/server.md).';
+  const advice =
+    'Start PostgreSQL and set DATABASE_URL to a role that may create databases (docs/server.md).';
   const adminUrl = process.env.DATABASE_URL;
   if (!adminUrl) throw new Error(`DATABASE_URL is not set. ${advice}`);
 

@@ -14,12 +14,17 @@ const writeExtract = (lines) => {
 };
 
 const createSwissRecord = (name, alternateNames, lat, lon) =>
-  [1, name, name, alternateNames, lat, lon, 'T', 'PK', 'CH', '', 'VS', '', '', '', 0, '', '', '', ''].join('\t');
+  [1, name, name, alternateNames, lat, lon, 'T', 'PK', 'CH', '', 'VS', '', '', '', 0, '', '', '', ''].join(
+    '\t',
+  );
 
 let searchPlaces;
 
 beforeAll(async () => {
-  const extract = [createSwissRecord('Dufourspitze', 'Punta Dufour', 45.9369, 7.8667), createSwissRecord('Zermatt', '', 46.01998, 7.74863)];
+  const extract = [
+    createSwissRecord('Dufourspitze', 'Punta Dufour', 45.9369, 7.8667),
+    createSwissRecord('Zermatt', '', 46.01998, 7.74863),
+  ];
   ({ searchPlaces } = await loadGeocoder(writeExtract(extract)));
 });
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -56,7 +61,9 @@ it.each(['', ' , ', '%', 'zzzzqq', 'Zermatt, Japan'])('finds nothing for %j', (q
 });
 
 it("finds a peak of the operator's extract by its alternate name", () => {
-  expect(searchPlaces('punta dufour')).toEqual([{ name: 'Dufourspitze', region: 'Valais', country: 'Switzerland', lat: 45.9369, lon: 7.8667 }]);
+  expect(searchPlaces('punta dufour')).toEqual([
+    { name: 'Dufourspitze', region: 'Valais', country: 'Switzerland', lat: 45.9369, lon: 7.8667 },
+  ]);
 });
 
 it('lists a town once when the extract also holds it', () => {

@@ -7,9 +7,18 @@ import { useAccountStore } from '@/stores/account.store';
 import { callWithSession, getTokenKey, loadSession } from './session';
 import { showToast } from './toast';
 
-type AccountServices = Pick<Services, 'server' | 'secretStorage' | 'accountRepository' | 'locationRepository'>;
+type AccountServices = Pick<
+  Services,
+  'server' | 'secretStorage' | 'accountRepository' | 'locationRepository'
+>;
 
-const SERVER_FAILURES = ['invalidCode', 'tooManyCodes', 'signInLocked', 'rateLimited', 'mailUnavailable'] as const;
+const SERVER_FAILURES = [
+  'invalidCode',
+  'tooManyCodes',
+  'signInLocked',
+  'rateLimited',
+  'mailUnavailable',
+] as const;
 
 export type AccountFailure = (typeof SERVER_FAILURES)[number] | 'unreachable' | 'unexpected';
 
@@ -49,7 +58,11 @@ export const signOut = async (services: AccountServices): Promise<void> => {
     await accountRepository.deactivateAccount();
     await loadSession(services);
   } catch {
-    showToast({ kind: 'error', title: t('account.signOut.failed'), message: t('account.failure.unexpected') });
+    showToast({
+      kind: 'error',
+      title: t('account.signOut.failed'),
+      message: t('account.failure.unexpected'),
+    });
     return;
   }
   showToast({ kind: 'success', title: t('account.signOut.done') });
@@ -71,6 +84,10 @@ export const deleteAccount = async (services: AccountServices): Promise<void> =>
   } catch (error) {
     // A refused token has its own message.
     if (isUnauthorizedError(error)) return;
-    showToast({ kind: 'error', title: t('account.delete.failed'), message: t(`account.failure.${classifyFailure(error)}`) });
+    showToast({
+      kind: 'error',
+      title: t('account.delete.failed'),
+      message: t(`account.failure.${classifyFailure(error)}`),
+    });
   }
 };

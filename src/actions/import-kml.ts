@@ -9,6 +9,7 @@ import { type ImportFailure, setImportStatus, useKmlImportStore } from '@/stores
 import { useLocationsStore } from '@/stores/locations.store';
 
 import { commitLocationWrite, type LocationServices } from './locations';
+import { syncIfOnline } from './sync/sync';
 
 type ImportServices = LocationServices & Pick<Services, 'documents'>;
 
@@ -35,6 +36,8 @@ const readDocument = async (
   const parsed = await runInSlices(parseJob, controller.signal, (fraction) =>
     reportProgress(fraction * PARSED_FRACTION),
   );
+  // Another device may have imported the same file.
+  await syncIfOnline(controller.signal);
   const checkJob = prepareImport(parsed, {
     savedLocations: useLocationsStore.getState().locations,
     defaultName: t('locations.unnamed'),

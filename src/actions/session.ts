@@ -23,7 +23,8 @@ export const loadSession = async (
 ): Promise<void> => {
   const account = await services.accountRepository.readCurrentAccount();
   // An unreadable keychain, as after a restore to a new phone, leads to sign-in like a refused token.
-  const token = account && (await services.secretStorage.readSecret(getTokenKey(account.id)).catch(() => null));
+  const token =
+    account && (await services.secretStorage.readSecret(getTokenKey(account.id)).catch(() => null));
   useLocationsStore.setState({ ownerAccountId: account?.id ?? null });
   await loadLocations(services);
   useAccountStore.setState({ account, token });

@@ -3,12 +3,13 @@ import type { Services } from '@/services/services';
 import { migrateDatabase } from '@/storage/migrate';
 
 import { startConnectivity } from './connectivity';
-import { loadLocations } from './locations';
 import { startOfflineRegions } from './offline-regions';
 import { startPin } from './pin';
 import { startCompass } from './position';
 import { startRecentSearches } from './recent-searches';
+import { loadSession } from './session';
 import { startSettings } from './settings';
+import { startSync } from './sync/sync';
 import { startTime } from './time';
 
 /** Loads a feature's stored state and starts its subscriptions. It must not wait for the network. */
@@ -18,7 +19,8 @@ type StartupStep = (services: Services) => Promise<Unsubscribe | void> | Unsubsc
 const STARTUP_STEPS: StartupStep[] = [
   startSettings,
   startConnectivity,
-  loadLocations,
+  loadSession,
+  startSync,
   startPin,
   startTime,
   startCompass,

@@ -10,8 +10,12 @@ export const useSyncStatus = (): SyncStatus => {
   const { account, token } = useAccountStore();
   const isOnline = useConnectivityStore((state) => state.isOnline);
   const { hasFailed, pendingCount, rejectedIds } = useSyncStore();
-  const hasPending = useLocationsStore((state) => state.locations.some(({ syncState }) => syncState === 'pending'));
-  const hasConflict = useLocationsStore((state) => state.locations.some(({ syncState }) => syncState === 'conflict'));
+  const hasPending = useLocationsStore((state) =>
+    state.locations.some(({ syncState }) => syncState === 'pending'),
+  );
+  const hasConflict = useLocationsStore((state) =>
+    state.locations.some(({ syncState }) => syncState === 'conflict'),
+  );
 
   if (!account) return 'local';
   if (!token) return 'expired';

@@ -11,10 +11,13 @@ import { createConnectivityService } from './connectivity.service';
 import { createDeviceService } from './device.service';
 import { createDocumentService } from './document.service';
 import { createHandoffService } from './handoff.service';
+import { createKeyboardService } from './keyboard.service';
 import { createMapService } from './map.service';
 import { createMapSources } from './map-sources';
 import { createOfflinePackService } from './offline-pack.adapter';
 import { createPositionService } from './position.service';
+import { createSecretStorage } from './secret-storage.service';
+import { createServerClient } from './server-client';
 import type { Services } from './services';
 
 const GREENWICH: Town = { name: 'Greenwich', lat: 51.4779, lon: -0.0015 };
@@ -31,9 +34,12 @@ export const createServices = (config: AppConfig): Services => {
     documents: createDocumentService(),
     getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
     handoff: createHandoffService(),
+    keyboard: createKeyboardService(),
     map: createMapService(config.mapboxToken),
     mapSources: createMapSources(config),
     offlinePacks: createOfflinePackService(),
     position: createPositionService(),
+    secretStorage: createSecretStorage(),
+    server: config.serverUrl ? createServerClient(config.serverUrl) : null,
   };
 };

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import type { Coordinates } from '@/domain/types';
 
@@ -7,6 +7,8 @@ import type { Coordinates } from '@/domain/types';
 export interface HandoffService {
   copyText: (text: string) => Promise<void>;
   openInMaps: (coordinates: Coordinates, name: string) => Promise<void>;
+  /** Opens the system share sheet. Null on the web. */
+  shareText: ((text: string) => Promise<void>) | null;
 }
 
 const createMapsUrl = ({ lat, lon }: Coordinates, name: string): string => {
@@ -28,4 +30,8 @@ export const createHandoffService = (): HandoffService => ({
   openInMaps: async (coordinates, name) => {
     await Linking.openURL(createMapsUrl(coordinates, name));
   },
+  shareText: Platform.select({
+    native: async (message: string) => void (await Share.share({ message })),
+    default: null,
+  }),
 });

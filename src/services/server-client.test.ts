@@ -29,6 +29,8 @@ it('reports a timeout without a status', async () => {
 });
 
 it('reports a truncated body without a status', async () => {
-  const sending = sendTo((_request, response) => response.writeHead(200).write('{', () => response.destroy()));
+  const sending = sendTo((_request, response) =>
+    response.writeHead(200).write('{', () => response.destroy()),
+  );
   await expect(sending).rejects.toMatchObject({ status: null });
 });

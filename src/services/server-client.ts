@@ -27,7 +27,10 @@ export const isUnauthorizedError = (error: unknown): boolean =>
 
 /** Whether the server refused the request itself, so that sending it again cannot succeed. */
 export const isRejectionError = (error: unknown): boolean =>
-  error instanceof ServerError && error.status !== null && error.status < 500 && ![401, 408, 429].includes(error.status);
+  error instanceof ServerError &&
+  error.status !== null &&
+  error.status < 500 &&
+  ![401, 408, 429].includes(error.status);
 
 export interface ServerClient {
   /** The server's address, without a trailing slash. It also serves the web companion. */
@@ -43,7 +46,10 @@ export const createServerClient = (serverUrl: string, timeoutMs = REQUEST_TIMEOU
     url,
     send: async ({ method, path, query, body, token, signal }) => {
       // Without a body, axios must not send its default form content type.
-      const headers = { Authorization: token && `Bearer ${token}`, 'Content-Type': body ? 'application/json' : false };
+      const headers = {
+        Authorization: token && `Bearer ${token}`,
+        'Content-Type': body ? 'application/json' : false,
+      };
       try {
         return (await http.request({ method, url: path, params: query, data: body, headers, signal })).data;
       } catch (error) {

@@ -6,10 +6,13 @@ import type { ConnectivityService } from './connectivity.service';
 import type { DeviceService } from './device.service';
 import type { DocumentService } from './document-types';
 import type { HandoffService } from './handoff.service';
+import type { KeyboardService } from './key-press';
 import type { MapService } from './map.service';
 import type { MapSources } from './map-sources';
 import type { OfflinePackService } from './offline-pack.service';
 import type { PositionService } from './position.service';
+import type { SecretStorage } from './secret-storage';
+import type { ServerClient } from './server-client';
 
 /** Every device and network boundary. A capability that the platform lacks is null. */
 export interface Services extends Storage {
@@ -21,8 +24,12 @@ export interface Services extends Storage {
   /** Where the first launch opens. */
   getInitialPlace: () => Town;
   handoff: HandoffService;
+  keyboard: KeyboardService | null;
   map: MapService;
   mapSources: MapSources;
   offlinePacks: OfflinePackService | null;
   position: PositionService;
+  secretStorage: SecretStorage;
+  /** Null in a phone build without a server address. */
+  server: ServerClient | null;
 }

@@ -52,7 +52,10 @@ export const createAccountRepository = (database: Database): AccountRepository =
       );
       if (replaced) await transferLocations(connection, replaced.id, id);
       await transferLocations(connection, null, id);
-      await connection.runAsync('INSERT OR IGNORE INTO sync_accounts (id, email, is_current) VALUES (?, ?, 1)', [id, email]);
+      await connection.runAsync(
+        'INSERT OR IGNORE INTO sync_accounts (id, email, is_current) VALUES (?, ?, 1)',
+        [id, email],
+      );
       await connection.runAsync('UPDATE sync_accounts SET is_current = (id = ?)', [id]);
     }),
 

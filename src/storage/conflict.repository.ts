@@ -1,8 +1,8 @@
 import type { Location } from '@/domain/locations/location';
 
 import type { Database } from './database';
-import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
 import { type OwnerAccountId, RECORD_LOCAL_EDIT } from './location.repository';
+import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
 
 export interface ConflictRepository {
   /** Resolves to the id of the location that `copyId` conflicts with, or to null. */

@@ -22,7 +22,7 @@ export interface LocationRepository {
 
 const ROWS_PER_STATEMENT = 200;
 
-const RECORD_LOCAL_EDIT = `
+export const RECORD_LOCAL_EDIT = `
   edit_count = edit_count + 1, sync_state = iif(owner_account_id IS NULL, 'local', 'pending')`;
 
 const createUpsertSql = (rowCount: number): string => `

@@ -8,8 +8,21 @@ const ROWS_PER_STATEMENT = 200;
 
 /** In the order of toValues. */
 const COLUMNS = [
-  'id', 'owner_account_id', 'name', 'lat', 'lon', 'elevation_m', 'time_zone_id', 'notes', 'is_home',
-  'created_at', 'updated_at', 'deleted_at', 'revision', 'conflict_of', 'sync_state',
+  'id',
+  'owner_account_id',
+  'name',
+  'lat',
+  'lon',
+  'elevation_m',
+  'time_zone_id',
+  'notes',
+  'is_home',
+  'created_at',
+  'updated_at',
+  'deleted_at',
+  'revision',
+  'conflict_of',
+  'sync_state',
 ];
 
 const toValues = (accountId: string, location: RemoteLocation): SqlValue[] => [
@@ -32,7 +45,9 @@ const toValues = (accountId: string, location: RemoteLocation): SqlValue[] => [
 
 const createUpsertSql = (rowCount: number): string => `
   INSERT INTO locations (${COLUMNS.join(', ')})
-  VALUES ${Array(rowCount).fill(`(${COLUMNS.map(() => '?').join(', ')})`).join(', ')}
+  VALUES ${Array(rowCount)
+    .fill(`(${COLUMNS.map(() => '?').join(', ')})`)
+    .join(', ')}
   ON CONFLICT DO UPDATE SET ${COLUMNS.map((column) => `${column} = excluded.${column}`).join(', ')}
   WHERE sync_state != 'pending' AND revision < excluded.revision
   RETURNING ${LOCATION_COLUMNS}`;

@@ -33,7 +33,11 @@ export interface SyncRepository {
   clearRejections: (accountId: string) => Promise<void>;
 }
 
-type PendingRow = LocationRow & { baseRevision: number; conflictOf: string | null; requestJson: string | null };
+type PendingRow = LocationRow & {
+  baseRevision: number;
+  conflictOf: string | null;
+  requestJson: string | null;
+};
 
 const IS_PENDING = `owner_account_id = ? AND sync_state = 'pending'`;
 const HAS_KEY = 'id = ? AND owner_account_id = ?';
@@ -54,7 +58,11 @@ const prepareUpload = async (
   return { id, request };
 };
 
-const closeRequest = async (connection: SqlConnection, accountId: string, { id, response }: UploadResult): Promise<void> => {
+const closeRequest = async (
+  connection: SqlConnection,
+  accountId: string,
+  { id, response }: UploadResult,
+): Promise<void> => {
   if (!response) {
     await connection.runAsync(
       `UPDATE locations SET request_json = NULL, rejected_edit_count = request_edit_count WHERE ${HAS_KEY}`,
@@ -92,11 +100,17 @@ export const createSyncRepository = (database: Database): SyncRepository => ({
     database.runTransaction(async (connection) => {
       for (const result of results) await closeRequest(connection, accountId, result);
       const locations = results.flatMap(({ response }) => [response?.location, response?.conflictCopy]);
-      return storeRemoteLocations(connection, accountId, locations.filter((location) => !!location));
+      return storeRemoteLocations(
+        connection,
+        accountId,
+        locations.filter((location) => !!location),
+      );
     }),
 
   readCursor: async (accountId) => {
-    const [row] = await database.query<{ cursor: number }>('SELECT cursor FROM sync_accounts WHERE id = ?', [accountId]);
+    const [row] = await database.query<{ cursor: number }>('SELECT cursor FROM sync_accounts WHERE id = ?', [
+      accountId,
+    ]);
     return row?.cursor ?? 0;
   },
 
@@ -111,7 +125,10 @@ export const createSyncRepository = (database: Database): SyncRepository => ({
       `SELECT id, rejected_edit_count IS edit_count AS isRejected FROM locations WHERE ${IS_PENDING}`,
       [accountId],
     );
-    return { pendingCount: rows.length, rejectedIds: rows.filter((row) => row.isRejected).map((row) => row.id) };
+    return {
+      pendingCount: rows.length,
+      rejectedIds: rows.filter((row) => row.isRejected).map((row) => row.id),
+    };
   },
 
   clearRejections: async (accountId) => {

@@ -9,6 +9,8 @@ import { createFakeDocuments } from './fake-documents';
 import { createFakeHandoff } from './fake-handoff';
 import { createFakeOfflinePacks } from './fake-offline-packs';
 import { createFakeCompass, createFakePosition } from './fake-position';
+import { createFakeSecretStorage } from './fake-secret-storage';
+import { createFakeServer } from './fake-server';
 import { openTestConnection } from './sqlite';
 
 /** Fakes for every boundary, over a real SQLite database. The first launch opens at 51.5, −0.13. */
@@ -28,5 +30,8 @@ export const createFakeServices = (overrides = {}) => ({
   compass: createFakeCompass(),
   offlinePacks: createFakeOfflinePacks(),
   position: createFakePosition(),
+  keyboard: null,
+  secretStorage: createFakeSecretStorage(),
+  server: createFakeServer(),
   ...overrides,
 });

@@ -14,7 +14,11 @@ let postgres, api, token;
 const send = (body, id = ID) => api.send('PUT', `/locations/${id}`, { token, body });
 const put = async (fields, id) => (await send(buildPushRequest(fields), id)).body;
 const pull = async (query = {}) => (await api.send('GET', '/locations', { token, query })).body;
-const pullNames = async () => (await pull()).locations.filter((row) => !row.deletedAt).map(({ name }) => name).sort();
+const pullNames = async () =>
+  (await pull()).locations
+    .filter((row) => !row.deletedAt)
+    .map(({ name }) => name)
+    .sort();
 
 /** Applies two edits that were both made on revision 1, and returns the response to the second. */
 const putConcurrently = async (first, second) => {
@@ -33,16 +37,27 @@ afterAll(() => Promise.all([api.server.close(), postgres.close()]));
 describe('conflicts', () => {
   it('applies a matching baseRevision even with an older updatedAt', async () => {
     await put(NEWER);
-    expect(await put({ name: 'Summit', baseRevision: 1, ...OLDER })).toMatchObject({ location: { name: 'Summit' }, conflictCopy: null, appliedRevision: 2 });
+    expect(await put({ name: 'Summit', baseRevision: 1, ...OLDER })).toMatchObject({
+      location: { name: 'Summit' },
+      conflictCopy: null,
+      appliedRevision: 2,
+    });
   });
 
   it('lets a newer incoming edit win, and copies the stored one under a new id', async () => {
     const response = await putConcurrently({ name: 'A', ...OLDER }, { name: 'B', ...NEWER });
-    expect(response).toMatchObject({ location: { name: 'B' }, conflictCopy: { name: 'A (conflict)', conflictOf: ID }, appliedRevision: 3 });
+    expect(response).toMatchObject({
+      location: { name: 'B' },
+      conflictCopy: { name: 'A (conflict)', conflictOf: ID },
+      appliedRevision: 3,
+    });
     expect(response.conflictCopy.id).not.toBe(ID);
   });
 
-  it.each([['an older edit', OLDER], ['a tie', NEWER]])('keeps the stored row against %s', async (_name, time) => {
+  it.each([
+    ['an older edit', OLDER],
+    ['a tie', NEWER],
+  ])('keeps the stored row against %s', async (_name, time) => {
     expect(await putConcurrently({ name: 'A', ...NEWER }, { name: 'B', ...time })).toMatchObject({
       location: { name: 'A' },
       conflictCopy: { name: 'B (conflict)' },
@@ -61,7 +76,12 @@ describe('conflicts', () => {
     ['an older edit after a delete', { ...DELETED, ...NEWER }, { name: 'B', ...OLDER }, ['B (conflict)']],
     ['two deletes', { ...DELETED, name: 'A', ...OLDER }, { ...DELETED, ...NEWER }, []],
     ['two equal edits', { name: 'A', ...OLDER }, { name: 'A', ...NEWER }, ['A']],
-    ['different elevations and time zones', { elevationM: 10 }, { elevationM: 11, timeZoneId: 'Europe/Rome' }, ['Ridge']],
+    [
+      'different elevations and time zones',
+      { elevationM: 10 },
+      { elevationM: 11, timeZoneId: 'Europe/Rome' },
+      ['Ridge'],
+    ],
     ['a different home flag', { isHome: true, ...OLDER }, NEWER, ['Ridge']],
   ])('resolves %s', async (_name, first, second, expectedNames) => {
     await putConcurrently(first, second);
@@ -95,7 +115,10 @@ describe('home', () => {
   });
 
   it('never makes a copy the home', async () => {
-    expect((await putConcurrently({ name: 'A', isHome: true, ...OLDER }, { name: 'B', ...NEWER })).conflictCopy.isHome).toBe(false);
+    expect(
+      (await putConcurrently({ name: 'A', isHome: true, ...OLDER }, { name: 'B', ...NEWER })).conflictCopy
+        .isHome,
+    ).toBe(false);
   });
 
   it('keeps the home when another device only fills in the elevation', async () => {
@@ -115,7 +138,11 @@ describe('pull', () => {
   it('pages by the last returned revision', async () => {
     for (const name of ['A', 'B', 'C']) await put({ name }, randomUUID());
     expect(await pull({ limit: 2 })).toMatchObject({ cursor: 2, hasMore: true });
-    expect(await pull({ since: 2, limit: 1 })).toMatchObject({ locations: [{ name: 'C' }], cursor: 3, hasMore: false });
+    expect(await pull({ since: 2, limit: 1 })).toMatchObject({
+      locations: [{ name: 'C' }],
+      cursor: 3,
+      hasMore: false,
+    });
     expect(await pull({ since: 3 })).toEqual({ locations: [], cursor: 3, hasMore: false });
   });
 
@@ -128,7 +155,10 @@ describe('pull', () => {
   it('keeps one id apart in two accounts, whatever account the body names', async () => {
     const other = await api.signIn();
     await put({ name: 'Mine', accountId: other.accountId });
-    await api.send('PUT', `/locations/${ID}`, { token: other.token, body: buildPushRequest({ name: 'Theirs' }) });
+    await api.send('PUT', `/locations/${ID}`, {
+      token: other.token,
+      body: buildPushRequest({ name: 'Theirs' }),
+    });
     expect(await pullNames()).toEqual(['Mine']);
   });
 });
@@ -144,7 +174,10 @@ describe('validation', () => {
     ['baseRevision', 2 ** 31],
     ['mutationId', '1'],
   ])('refuses an invalid %s, names it and stores nothing', async (field, value) => {
-    expect(await send(buildPushRequest({ [field]: value }))).toMatchObject({ status: 400, body: { message: expect.stringContaining(field) } });
+    expect(await send(buildPushRequest({ [field]: value }))).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining(field) },
+    });
     expect(await pullNames()).toEqual([]);
   });
 
@@ -153,7 +186,10 @@ describe('validation', () => {
   });
 
   it('refuses a body over the limit', async () => {
-    expect(await send(buildPushRequest({ notes: 'x'.repeat(140_000) }))).toMatchObject({ status: 413, body: { code: 'bodyTooLarge' } });
+    expect(await send(buildPushRequest({ notes: 'x'.repeat(140_000) }))).toMatchObject({
+      status: 413,
+      body: { code: 'bodyTooLarge' },
+    });
   });
 
   it.each([{ limit: 1001 }, { since: -1 }, { since: SERVER_NOW }])('refuses the query %j', async (query) => {

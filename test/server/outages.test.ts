@@ -12,14 +12,18 @@ const NAMES = Array.from({ length: 60 }, (_, index) => `Spot ${100 + index}`);
 
 let database, proxy, inbox, server;
 
-const startServer = async () => (server = await startServerProcess({ DATABASE_URL: proxy.url, SMTP_URL: inbox.url }));
+const startServer = async () =>
+  (server = await startServerProcess({ DATABASE_URL: proxy.url, SMTP_URL: inbox.url }));
 const client = { send: (request) => createServerClient(server.url).send(request) };
 const getHealthStatus = async () => (await fetch(`${server.url}/health`)).status;
 
 const createLoadedDevice = async () => {
   const email = createEmail();
   await postCodeRequest(client, email);
-  const device = await createSyncDevice(client, { email, ...(await postCode(client, email, inbox.readCode(email))) });
+  const device = await createSyncDevice(client, {
+    email,
+    ...(await postCode(client, email, inbox.readCode(email))),
+  });
   for (const name of NAMES) await device.save({ name });
   return device;
 };
@@ -60,13 +64,16 @@ it('reports health only while the database answers', async () => {
   expect(await getHealthStatus()).toBe(200);
 });
 
-it.each([/insert into "mutations"/, /commit/])('loses nothing when the database stops after %s', async (statement) => {
-  const device = await createLoadedDevice();
-  interruptUpload(device, () => proxy.stopAfterStatement(statement));
-  await expect(device.sync()).rejects.toMatchObject({ status: 500 });
-  await proxy.restart();
-  await expectNothingLost(device);
-});
+it.each([/insert into "mutations"/, /commit/])(
+  'loses nothing when the database stops after %s',
+  async (statement) => {
+    const device = await createLoadedDevice();
+    interruptUpload(device, () => proxy.stopAfterStatement(statement));
+    await expect(device.sync()).rejects.toMatchObject({ status: 500 });
+    await proxy.restart();
+    await expectNothingLost(device);
+  },
+);
 
 it.each([
   ['SIGKILL', null],

@@ -5,7 +5,10 @@ import { buildContent } from '../support/sync-builders';
 import { createEmail } from '../support/test-server';
 import { openPostgresRepositories } from './support/postgres';
 
-const openInMemoryRepositories = async () => ({ repositories: createInMemoryRepositories(), close: () => undefined });
+const openInMemoryRepositories = async () => ({
+  repositories: createInMemoryRepositories(),
+  close: () => undefined,
+});
 const buildLocation = (overrides) => buildContent({ id: randomUUID(), conflictOf: null, ...overrides });
 
 describe.each([
@@ -24,7 +27,8 @@ describe.each([
     const tokenHash = randomUUID();
     return { tokenHash, accountId: await accounts.createSession({ email, tokenHash, expiresAtMs }) };
   };
-  const save = (accountId, location) => locations.runTransaction(accountId, ({ saveLocation }) => saveLocation(location));
+  const save = (accountId, location) =>
+    locations.runTransaction(accountId, ({ saveLocation }) => saveLocation(location));
   const countRequest = (emailHash, nowMs) =>
     signIns.updateState(emailHash, nowMs, (state) => ({
       state: { ...state, requestTimesMs: [...state.requestTimesMs, nowMs] },
@@ -61,7 +65,12 @@ describe.each([
 
   it('returns every field as it was saved', async () => {
     const { accountId } = await createSession();
-    const location = buildLocation({ name: `'); DROP TABLE locations; -- 🌄`, notes: '$1\n\\', lat: 0.1 + 0.2, elevationM: -12.5 });
+    const location = buildLocation({
+      name: `'); DROP TABLE locations; -- 🌄`,
+      notes: '$1\n\\',
+      lat: 0.1 + 0.2,
+      elevationM: -12.5,
+    });
     await save(accountId, location);
     expect(await locations.listChanges(accountId, 0, 10)).toEqual([{ ...location, revision: 1 }]);
   });
@@ -82,7 +91,9 @@ describe.each([
       throw new Error('task failed');
     });
     await expect(failing).rejects.toThrow('task failed');
-    expect(await locations.runTransaction(accountId, ({ findMutation }) => findMutation(location.id, mutationId))).toBeNull();
+    expect(
+      await locations.runTransaction(accountId, ({ findMutation }) => findMutation(location.id, mutationId)),
+    ).toBeNull();
     await save(accountId, buildLocation({ name: 'Next' }));
     expect(await locations.listChanges(accountId, 0, 10)).toMatchObject([{ name: 'Next', revision: 1 }]);
   });
@@ -90,9 +101,12 @@ describe.each([
   it('shows a reader no gap in revisions while writes run in parallel', async () => {
     const { accountId } = await createSession();
     const snapshots = await Promise.all(
-      Array.from({ length: 40 }, () => save(accountId, buildLocation()).then(() => locations.listChanges(accountId, 0, 100))),
+      Array.from({ length: 40 }, () =>
+        save(accountId, buildLocation()).then(() => locations.listChanges(accountId, 0, 100)),
+      ),
     );
-    for (const rows of snapshots) expect(rows.map(({ revision }) => revision)).toEqual(rows.map((_, index) => index + 1));
+    for (const rows of snapshots)
+      expect(rows.map(({ revision }) => revision)).toEqual(rows.map((_, index) => index + 1));
     expect(await locations.listChanges(accountId, 0, 100)).toHaveLength(40);
   });
 

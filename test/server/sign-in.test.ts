@@ -36,12 +36,17 @@ const failTwentyTimes = async () => {
 
 beforeAll(async () => {
   [postgres, inbox] = [await openPostgresRepositories(), await startMailInbox()];
-  const dependencies = { repositories: postgres.repositories, mailer: createSmtpMailer(inbox.url, 'sign-in@ridgelight.test') };
+  const dependencies = {
+    repositories: postgres.repositories,
+    mailer: createSmtpMailer(inbox.url, 'sign-in@ridgelight.test'),
+  };
   instances = [await createTestServer({ dependencies }), await createTestServer({ dependencies })];
 });
 beforeEach(() => (email = createEmail()));
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => Promise.all([...instances.map(({ server }) => server.close()), inbox.close(), postgres.close()]));
+afterAll(() =>
+  Promise.all([...instances.map(({ server }) => server.close()), inbox.close(), postgres.close()]),
+);
 
 it('mails a code that is the only six-digit number in the text', async () => {
   expect(await requestCode()).toEqual({ status: 204, body: null });
@@ -112,17 +117,27 @@ it('leaves existing tokens valid during a lockout', async () => {
 it('trims and lowercases an address, and mails it with its dots and tag', async () => {
   await requestCode('  First.Last+Tag@Example.COM ');
   expect(inbox.messages.at(-1).recipients).toEqual(['first.last+tag@example.com']);
-  expect((await verify(inbox.readCode('first.last+tag@example.com'), 'FIRST.last+tag@example.com')).status).toBe(200);
+  expect(
+    (await verify(inbox.readCode('first.last+tag@example.com'), 'FIRST.last+tag@example.com')).status,
+  ).toBe(200);
 });
 
-it.each(['a@example.com,b@example.com', 'a@example.com\r\nBcc: b@example.com', 'é@example.com', '\u212a@example.com', 'A <a@example.com>', '', 7])(
-  'refuses the address %j and mails nothing',
-  async (address) => {
-    const messageCount = inbox.messages.length;
-    expect(await requestCode(address)).toMatchObject({ status: 400, body: { message: expect.stringContaining('email') } });
-    expect(inbox.messages).toHaveLength(messageCount);
-  },
-);
+it.each([
+  'a@example.com,b@example.com',
+  'a@example.com\r\nBcc: b@example.com',
+  'é@example.com',
+  '\u212a@example.com',
+  'A <a@example.com>',
+  '',
+  7,
+])('refuses the address %j and mails nothing', async (address) => {
+  const messageCount = inbox.messages.length;
+  expect(await requestCode(address)).toMatchObject({
+    status: 400,
+    body: { message: expect.stringContaining('email') },
+  });
+  expect(inbox.messages).toHaveLength(messageCount);
+});
 
 it('responds identically for known and unknown addresses', async () => {
   await signIn();
@@ -139,7 +154,10 @@ it('creates no account before verification', async () => {
 it('stores neither a code nor a token', async () => {
   const { token } = await signIn();
   const code = await receiveCode();
-  const rows = await queryDatabase(postgres.url, 'SELECT s::text FROM sign_ins s UNION SELECT s::text FROM sessions s');
+  const rows = await queryDatabase(
+    postgres.url,
+    'SELECT s::text FROM sign_ins s UNION SELECT s::text FROM sessions s',
+  );
   expect(JSON.stringify(rows)).not.toContain(token);
   expect(JSON.stringify(rows)).not.toMatch(new RegExp(`\\b${code}\\b`));
 });

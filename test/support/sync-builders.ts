@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 export const SERVER_NOW = '2027-06-21T09:00:00.000Z';
 
 /** Returns the ISO time that lies `minuteCount` minutes from the test server's initial clock. */
-export const offsetTime = (minuteCount) => new Date(Date.parse(SERVER_NOW) + minuteCount * 60_000).toISOString();
+export const offsetTime = (minuteCount) =>
+  new Date(Date.parse(SERVER_NOW) + minuteCount * 60_000).toISOString();
 
 export const buildContent = (overrides = {}) => ({
   name: 'Ridge',

@@ -37,7 +37,9 @@ export const createSyncDevice = async (server, initialSession) => {
     restart: () => (device.storage = openStorage()),
     list: async () => {
       const locations = await device.storage.locationRepository.listLocations(device.getOwner());
-      return locations.sort((a, b) => `${a.name} ${a.notes} ${a.id}`.localeCompare(`${b.name} ${b.notes} ${b.id}`));
+      return locations.sort((a, b) =>
+        `${a.name} ${a.notes} ${a.id}`.localeCompare(`${b.name} ${b.notes} ${b.id}`),
+      );
     },
     listNames: async () => (await device.list()).map(({ name }) => name),
     save: async (fields) => {
@@ -45,15 +47,22 @@ export const createSyncDevice = async (server, initialSession) => {
       await device.storage.locationRepository.writeLocations(device.getOwner(), [location]);
       return location;
     },
-    remove: (id, deletedAt) => device.storage.locationRepository.markLocationDeleted(device.getOwner(), id, deletedAt),
+    remove: (id, deletedAt) =>
+      device.storage.locationRepository.markLocationDeleted(device.getOwner(), id, deletedAt),
     sync: (signal) => {
       const send = (request) => {
         device.requests.push(request);
-        return device.intercept ? device.intercept(request, () => server.send(request)) : server.send(request);
+        return device.intercept
+          ? device.intercept(request, () => server.send(request))
+          : server.send(request);
       };
       return exchangeLocations(
         { ...device.storage, createUuid: randomUUID },
-        { accountId: device.getOwner(), session: { server: { send }, token: device.session.token, signal }, onChange: () => undefined },
+        {
+          accountId: device.getOwner(),
+          session: { server: { send }, token: device.session.token, signal },
+          onChange: () => undefined,
+        },
       );
     },
     /** Runs `action` while the next response is on its way. A throwing action loses the response. */

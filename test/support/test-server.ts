@@ -31,7 +31,12 @@ export const createTestServer = async ({ dependencies = {}, options = {} } = {})
 
   const send = async (method, url, { token, headers, ...request } = {}) => {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
-    const response = await server.inject({ method, url, headers: { ...authorization, ...headers }, ...request });
+    const response = await server.inject({
+      method,
+      url,
+      headers: { ...authorization, ...headers },
+      ...request,
+    });
     return { status: response.statusCode, body: response.body ? response.json() : null };
   };
 

@@ -7,10 +7,13 @@ import { createTestServer } from '../support/test-server';
 let api, session, phone, laptop, ridge;
 
 const loseResponse = () => Promise.reject(new ServerError(null));
-const rename = (device, name, minuteOffset = -10) => device.save({ ...ridge, name, updatedAt: offsetTime(minuteOffset) });
-const listStates = async (device) => (await device.list()).map(({ name, syncState }) => `${name}: ${syncState}`);
+const rename = (device, name, minuteOffset = -10) =>
+  device.save({ ...ridge, name, updatedAt: offsetTime(minuteOffset) });
+const listStates = async (device) =>
+  (await device.list()).map(({ name, syncState }) => `${name}: ${syncState}`);
 const listUploads = (device) => device.requests.filter(({ method }) => method === 'PUT');
-const countStoredRows = async (device) => (await device.storage.database.query('SELECT id FROM locations')).length;
+const countStoredRows = async (device) =>
+  (await device.storage.database.query('SELECT id FROM locations')).length;
 const createDevice = (deviceSession) => createSyncDevice(createInjectingClient(api), deviceSession);
 const syncInOrder = async (...devices) => {
   for (const device of devices) await device.sync();
@@ -84,7 +87,9 @@ it('skips a pulled row with a lower revision', async () => {
 it('keeps the cursor when storing a page fails', async () => {
   await rename(laptop, 'Laptop');
   await laptop.sync();
-  await phone.connection.execAsync(`CREATE TRIGGER fail BEFORE UPDATE ON locations BEGIN SELECT raise(ABORT, 'disk full'); END`);
+  await phone.connection.execAsync(
+    `CREATE TRIGGER fail BEFORE UPDATE ON locations BEGIN SELECT raise(ABORT, 'disk full'); END`,
+  );
   await expect(phone.sync()).rejects.toThrow('disk full');
   expect(await phone.storage.syncRepository.readCursor(session.accountId)).toBe(1);
 });
@@ -112,7 +117,10 @@ it('creates no copy when one device edits its home and chooses another', async (
   await phone.save({ name: 'Cabin', isHome: true });
   await rename(phone, 'Old home');
   await phone.sync();
-  expect(await phone.list()).toMatchObject([{ name: 'Cabin', isHome: true }, { name: 'Old home', isHome: false }]);
+  expect(await phone.list()).toMatchObject([
+    { name: 'Cabin', isHome: true },
+    { name: 'Old home', isHome: false },
+  ]);
 });
 
 it('transfers more rows than fit in one page', async () => {
@@ -127,7 +135,9 @@ describe('refusals', () => {
     await phone.save({ name: 'Valid' });
     await syncInOrder(phone, phone);
     expect(await listStates(phone)).toEqual(['Invalid: pending', 'Ridge: synced', 'Valid: synced']);
-    expect((await phone.storage.syncRepository.readBacklog(session.accountId)).rejectedIds).toEqual([invalid.id]);
+    expect((await phone.storage.syncRepository.readBacklog(session.accountId)).rejectedIds).toEqual([
+      invalid.id,
+    ]);
     expect(listUploads(phone)).toHaveLength(2);
   });
 

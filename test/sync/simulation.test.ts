@@ -10,13 +10,30 @@ const DEVICE_COUNT = 3;
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
-  action: fc.constantFrom('create', 'edit', 'edit', 'edit', 'remove', 'setHome', 'fillElevation', 'sync', 'sync', 'sync'),
+  action: fc.constantFrom(
+    'create',
+    'edit',
+    'edit',
+    'edit',
+    'remove',
+    'setHome',
+    'fillElevation',
+    'sync',
+    'sync',
+    'sync',
+  ),
   rowIndex: fc.nat(2),
   // Applied to the requests of a sync, in order.
-  faults: fc.array(fc.constantFrom('none', 'none', 'lostRequest', 'lostResponse', 'restart', 'edit', 'remove'), { maxLength: 4 }),
+  faults: fc.array(
+    fc.constantFrom('none', 'none', 'lostRequest', 'lostResponse', 'restart', 'edit', 'remove'),
+    { maxLength: 4 },
+  ),
 });
 const stepsArbitrary = fc.array(stepArbitrary, { minLength: 60, maxLength: 60 });
-const clockSkewsArbitrary = fc.array(fc.constantFrom(-DAY_MS, -MINUTE_MS, 0, MINUTE_MS, DAY_MS), { minLength: DEVICE_COUNT, maxLength: DEVICE_COUNT });
+const clockSkewsArbitrary = fc.array(fc.constantFrom(-DAY_MS, -MINUTE_MS, 0, MINUTE_MS, DAY_MS), {
+  minLength: DEVICE_COUNT,
+  maxLength: DEVICE_COUNT,
+});
 
 /** Each edit writes unique notes. `liveNotes` holds those that no edit or delete was made on top of. */
 const createSimulation = (api) => {
@@ -37,7 +54,8 @@ const createSimulation = (api) => {
       return device.remove(location.id, device.getNowIso());
     },
     setHome: (device, location) => device.save({ ...location, isHome: true, updatedAt: device.getNowIso() }),
-    fillElevation: (device, location) => device.storage.locationRepository.writeElevation(device.getOwner(), location, 100),
+    fillElevation: (device, location) =>
+      device.storage.locationRepository.writeElevation(device.getOwner(), location, 100),
   };
 
   const changeRow = async (device, action, rowIndex) => {
@@ -85,7 +103,9 @@ it('converges three devices without losing an edit', async () => {
     const devices = [];
     for (const skewMs of clockSkewsMs) {
       const device = await createSyncDevice(createInjectingClient(api), session);
-      devices.push(Object.assign(device, { getNowIso: () => new Date(api.clock.nowMs + skewMs).toISOString() }));
+      devices.push(
+        Object.assign(device, { getNowIso: () => new Date(api.clock.nowMs + skewMs).toISOString() }),
+      );
     }
     const { liveNotes, runStep } = createSimulation(api);
     for (const step of steps) await runStep(devices[step.deviceIndex], step);

@@ -22,9 +22,15 @@ export type ConflictChoice = 'original' | 'copy' | 'both';
 export const openConflict = ({ id }: Pick<Location, 'id'>): void => router.push(`/conflict/${id}`);
 
 /** Resolves to null when `copyId` is not an unsettled conflict copy. */
-export const loadConflict = async ({ conflictRepository }: ConflictServices, copyId: string): Promise<Conflict | null> => {
+export const loadConflict = async (
+  { conflictRepository }: ConflictServices,
+  copyId: string,
+): Promise<Conflict | null> => {
   const copy = getLocation(copyId);
-  const originalId = await conflictRepository.findOriginalId(useLocationsStore.getState().ownerAccountId, copyId);
+  const originalId = await conflictRepository.findOriginalId(
+    useLocationsStore.getState().ownerAccountId,
+    copyId,
+  );
   return copy && originalId ? { copy, original: getLocation(originalId) ?? null } : null;
 };
 
@@ -40,7 +46,11 @@ const promoteCopy = ({ copy, original }: Conflict, nowIso: string): Location[] =
 };
 
 /** Resolves to whether the choice was stored. */
-export const settleConflict = async (services: ConflictServices, conflict: Conflict, choice: ConflictChoice): Promise<boolean> => {
+export const settleConflict = async (
+  services: ConflictServices,
+  conflict: Conflict,
+  choice: ConflictChoice,
+): Promise<boolean> => {
   const { conflictRepository, locationRepository } = services;
   if (choice === 'original') return deleteLocation(services, conflict.copy);
   try {
@@ -52,7 +62,11 @@ export const settleConflict = async (services: ConflictServices, conflict: Confl
     showToast({ kind: 'success', title: t('sync.conflict.settled') });
     return true;
   } catch {
-    showToast({ kind: 'error', title: t('locations.writeFailure.title'), message: t('locations.writeFailure.message') });
+    showToast({
+      kind: 'error',
+      title: t('locations.writeFailure.title'),
+      message: t('locations.writeFailure.message'),
+    });
     return false;
   }
 };

@@ -22,7 +22,9 @@ const loadBacklog = async ({ syncRepository }: SyncServices, accountId: string):
 const recordSyncTime = async ({ accountRepository }: SyncServices, accountId: string): Promise<void> => {
   const syncedAtMs = Date.now();
   await accountRepository.writeSyncTime(accountId, syncedAtMs);
-  useAccountStore.setState(({ account }) => (account?.id === accountId ? { account: { ...account, syncedAtMs } } : {}));
+  useAccountStore.setState(({ account }) =>
+    account?.id === accountId ? { account: { ...account, syncedAtMs } } : {},
+  );
 };
 
 /** Runs one exchange for the current account and publishes its status. It never rejects. */

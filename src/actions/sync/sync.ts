@@ -42,7 +42,9 @@ export const startSync = (services: SyncServices & Pick<Services, 'device'>): Un
     }),
     useSyncStore.subscribe((state, previous) => state.pauseCount !== previous.pauseCount && restartSync()),
     useLocationsStore.subscribe(() => !isMergingRemoteChanges && scheduler.runAfter(EDIT_DELAY_MS)),
-    useConnectivityStore.subscribe((state, previous) => state.isOnline && !previous.isOnline && restartSync()),
+    useConnectivityStore.subscribe(
+      (state, previous) => state.isOnline && !previous.isOnline && restartSync(),
+    ),
     // Leaving the foreground also syncs, because the timer of a last edit would not fire.
     services.device.subscribeToForeground(() => void scheduler.runNow()),
   ];
@@ -56,13 +58,17 @@ export const startSync = (services: SyncServices & Pick<Services, 'device'>): Un
   };
 };
 
-/** Resolves when a sync has ended, whatever its outcome, and at once when offline or signed out. */
-export const syncIfOnline = async (): Promise<void> => {
-  if (useConnectivityStore.getState().isOnline) await activeScheduler?.runNow();
+/** Resolves when a sync has ended with any outcome, or when `signal` aborts. Offline, it resolves at once. */
+export const syncIfOnline = async (signal: AbortSignal): Promise<void> => {
+  if (!useConnectivityStore.getState().isOnline) return;
+  const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  await Promise.race([activeScheduler?.runNow(), abortion]);
 };
 
 /** A sync that the user asked for. It also retries rejected rows, and reports a failure. */
-export const refreshLocations = async ({ syncRepository }: Pick<Services, 'syncRepository'>): Promise<void> => {
+export const refreshLocations = async ({
+  syncRepository,
+}: Pick<Services, 'syncRepository'>): Promise<void> => {
   const { account } = useAccountStore.getState();
   if (!account) return;
   const outcome = await syncRepository.clearRejections(account.id).then(

@@ -7,6 +7,8 @@ import { Icon } from './Icon';
 interface ListRowProps {
   title: string;
   detail?: string;
+  /** A small view after the detail text. */
+  badge?: ReactNode;
   leading?: ReactNode;
   /** Text or a view at the end of the row, inside its touch target. */
   value?: ReactNode;
@@ -21,6 +23,7 @@ const ROW_CLASSES = 'min-h-12 flex-1 flex-row items-center gap-3 px-3.5 py-2.5';
 export const ListRow = ({
   title,
   detail,
+  badge,
   leading,
   value,
   accessory,
@@ -34,11 +37,14 @@ export const ListRow = ({
         <AppText variant="label" numberOfLines={2}>
           {title}
         </AppText>
-        {detail ? (
-          <AppText variant="caption" color="secondary">
-            {detail}
-          </AppText>
-        ) : null}
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          {detail ? (
+            <AppText variant="caption" color="secondary" className="shrink">
+              {detail}
+            </AppText>
+          ) : null}
+          {badge}
+        </View>
       </View>
       {typeof value === 'string' ? <AppText variant="label">{value}</AppText> : value}
       {hasChevron && <Icon name="chevron-right" size={20} />}

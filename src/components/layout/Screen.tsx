@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/actions/navigation';
@@ -55,11 +55,16 @@ export const Screen = ({ title, subtitle, kind, headerAccessory, children }: Scr
 };
 
 interface ScreenScrollViewProps {
+  refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
 
-export const ScreenScrollView = ({ children }: ScreenScrollViewProps): ReactElement => (
-  <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-3 px-4 pb-6">
+export const ScreenScrollView = ({ refreshControl, children }: ScreenScrollViewProps): ReactElement => (
+  <ScrollView
+    refreshControl={refreshControl}
+    keyboardShouldPersistTaps="handled"
+    contentContainerClassName="grow gap-3 px-4 pb-6"
+  >
     {children}
   </ScrollView>
 );

@@ -10,7 +10,10 @@ it.each([
   [3, 4000, 8000],
   [2000, 150_000, 300_000],
 ])('waits after failure %i between %i and %i ms', (failureCount, minDelayMs, maxDelayMs) => {
-  expect([computeRetryDelayMs(failureCount, 0), computeRetryDelayMs(failureCount, 1)]).toEqual([minDelayMs, maxDelayMs]);
+  expect([computeRetryDelayMs(failureCount, 0), computeRetryDelayMs(failureCount, 1)]).toEqual([
+    minDelayMs,
+    maxDelayMs,
+  ]);
 });
 
 it('shares one following run among the calls made during a run', async () => {

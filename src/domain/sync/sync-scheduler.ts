@@ -45,7 +45,8 @@ export const createSyncScheduler = (run: (signal: AbortSignal) => Promise<RunOut
     if (signal.aborted || outcome === 'skipped') return 'skipped';
     failureCount = outcome === 'failed' ? failureCount + 1 : 0;
     // A timer that was set during the run belongs to an edit, and fires sooner.
-    if (timer === null) runAfter(failureCount ? computeRetryDelayMs(failureCount, Math.random()) : POLL_INTERVAL_MS);
+    if (timer === null)
+      runAfter(failureCount ? computeRetryDelayMs(failureCount, Math.random()) : POLL_INTERVAL_MS);
     return outcome;
   };
 

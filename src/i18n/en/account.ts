@@ -4,11 +4,13 @@ export const account = {
   signInDetail: 'Keep your locations on every device and on the web.',
   noServer: {
     title: 'Sync is not available',
-    message: 'This copy of Ridgelight has no server. Export a KML file to move your locations to another device.',
+    message:
+      'This copy of Ridgelight has no server. Export a KML file to move your locations to another device.',
   },
   email: {
     title: 'Your spots on every device',
-    message: 'Plan on a laptop and find the same locations on your phone. There is no password: we email you a code.',
+    message:
+      'Plan on a laptop and find the same locations on your phone. There is no password: we email you a code.',
     label: 'Email address',
     placeholder: 'you@example.com',
     invalid: 'Enter one email address, like you@example.com.',

@@ -10,3 +10,6 @@ export { mapTypes } from './map-types';
 export { offline } from './offline';
 export { position } from './position';
 export { about } from './about';
+export { account } from './account';
+export { companion } from './companion';
+export { sync } from './sync';

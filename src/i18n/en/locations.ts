@@ -1,6 +1,5 @@
 export const locations = {
   title: 'Locations',
-  localOnly: 'On this phone only',
   unnamed: 'Unnamed location',
   home: 'Home',
   savePin: 'Save the current pin',

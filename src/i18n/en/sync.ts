@@ -37,7 +37,8 @@ export const sync = {
     prompt: 'Changed on two devices. Choose a version',
     promptLabel: 'Settle the conflict of %{name}',
     message: 'This location was changed on two devices. Both versions are kept until you choose.',
-    deletedMessage: 'This location was edited on one device and deleted on another. The edit is kept until you choose.',
+    deletedMessage:
+      'This location was edited on one device and deleted on another. The edit is kept until you choose.',
     original: 'Current version',
     copy: 'Other version',
     edited: 'Edited version',
@@ -52,13 +53,20 @@ export const sync = {
     restore: 'Keep this location',
     discard: 'Delete it',
     settled: 'Conflict settled',
-    gone: { title: 'Nothing to settle', message: 'This conflict has been settled, here or on another device.' },
-    unreadable: { title: 'Could not open the conflict', message: 'Both versions are still saved. Go back and try again.' },
+    gone: {
+      title: 'Nothing to settle',
+      message: 'This conflict has been settled, here or on another device.',
+    },
+    unreadable: {
+      title: 'Could not open the conflict',
+      message: 'Both versions are still saved. Go back and try again.',
+    },
   },
   places: {
     title: 'Places',
     searching: 'Searching places',
     unavailable: 'Search unavailable',
-    unavailableDetail: 'Place names need a connection. You can still type coordinates, or move the pin by hand.',
+    unavailableDetail:
+      'Place names need a connection. You can still type coordinates, or move the pin by hand.',
   },
 };

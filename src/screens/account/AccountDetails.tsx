@@ -52,7 +52,12 @@ export const AccountDetails = ({ account, serverUrl }: AccountDetailsProps): Rea
           detail={serverUrl}
           leading={<Icon name="laptop" />}
           accessory={
-            <IconButton icon="content-copy" color="secondary" label={t('companion.share.copy')} onPress={() => void copyLink(services, serverUrl)} />
+            <IconButton
+              icon="content-copy"
+              color="secondary"
+              label={t('companion.share.copy')}
+              onPress={() => void copyLink(services, serverUrl)}
+            />
           }
         />
       </Card>

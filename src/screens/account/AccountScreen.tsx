@@ -12,7 +12,8 @@ import { SignInFlow } from './SignInFlow';
 const AccountContent = (): ReactElement => {
   const { server } = useServices();
   const { account, token } = useAccountStore();
-  if (!server) return <EmptyState title={t('account.noServer.title')} message={t('account.noServer.message')} />;
+  if (!server)
+    return <EmptyState title={t('account.noServer.title')} message={t('account.noServer.message')} />;
   if (account && token) return <AccountDetails account={account} serverUrl={server.url} />;
   return <SignInFlow server={server} expiredEmail={account?.email ?? null} />;
 };

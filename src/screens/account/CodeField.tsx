@@ -34,7 +34,10 @@ export const CodeField = ({ code, error, onChangeCode }: CodeFieldProps): ReactE
       <View>
         <View aria-hidden className="flex-row gap-2">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View key={index} className={`h-14 flex-1 items-center justify-center rounded-control border bg-input ${getBorderClass(index)}`}>
+            <View
+              key={index}
+              className={`h-14 flex-1 items-center justify-center rounded-control border bg-input ${getBorderClass(index)}`}
+            >
               <AppText variant="title">{code[index]}</AppText>
             </View>
           ))}

@@ -35,7 +35,11 @@ export const EmailStep = ({ server, initialEmail, hasExpired, onCodeSent }: Emai
 
   return (
     <>
-      <StepHeader icon="cellphone-link" title={t(`account.${topic}.title`)} message={t(`account.${topic}.message`)} />
+      <StepHeader
+        icon="cellphone-link"
+        title={t(`account.${topic}.title`)}
+        message={t(`account.${topic}.message`)}
+      />
       <TextField
         label={t('account.email.label')}
         placeholder={t('account.email.placeholder')}
@@ -53,7 +57,12 @@ export const EmailStep = ({ server, initialEmail, hasExpired, onCodeSent }: Emai
         enterKeyHint="send"
         inputMode="email"
       />
-      <ActionButton icon="email-outline" label={t('account.email.submit')} isBusy={isSending} onPress={() => void submitEmail()} />
+      <ActionButton
+        icon="email-outline"
+        label={t('account.email.submit')}
+        isBusy={isSending}
+        onPress={() => void submitEmail()}
+      />
     </>
   );
 };

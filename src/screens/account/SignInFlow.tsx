@@ -27,7 +27,12 @@ export const SignInFlow = ({ server, expiredEmail }: SignInFlowProps): ReactElem
       {isCodeSent ? (
         <CodeStep server={server} email={email} onChangeEmail={() => setIsCodeSent(false)} />
       ) : (
-        <EmailStep server={server} initialEmail={email} hasExpired={expiredEmail !== null} onCodeSent={showCodeStep} />
+        <EmailStep
+          server={server}
+          initialEmail={email}
+          hasExpired={expiredEmail !== null}
+          onCodeSent={showCodeStep}
+        />
       )}
       {expiredEmail !== null && !isCodeSent && <SignOutButton />}
     </View>

@@ -12,14 +12,23 @@ export const SignOutButton = (): ReactElement => {
   const services = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasBacklog = useSyncStore((state) => state.pendingCount > 0);
-  const hasPendingRow = useLocationsStore((state) => state.locations.some(({ syncState }) => syncState === 'pending'));
+  const hasPendingRow = useLocationsStore((state) =>
+    state.locations.some(({ syncState }) => syncState === 'pending'),
+  );
   return (
     <>
-      <ActionButton variant="secondary" icon="logout" label={t('account.signOut.action')} onPress={() => setIsConfirming(true)} />
+      <ActionButton
+        variant="secondary"
+        icon="logout"
+        label={t('account.signOut.action')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={t('account.signOut.title')}
-          message={t(hasBacklog || hasPendingRow ? 'account.signOut.unsyncedMessage' : 'account.signOut.message')}
+          message={t(
+            hasBacklog || hasPendingRow ? 'account.signOut.unsyncedMessage' : 'account.signOut.message',
+          )}
           confirmLabel={t('account.signOut.action')}
           onConfirm={() => void signOut(services)}
           onClose={() => setIsConfirming(false)}

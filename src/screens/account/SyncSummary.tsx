@@ -24,10 +24,18 @@ export const SyncSummary = ({ syncedAtMs }: SyncSummaryProps): ReactElement => {
 
   return (
     <ListCard>
-      <ListRow title={t('sync.locations')} leading={<Icon name="bookmark-outline" />} value={formatNumber(locations.length)} />
+      <ListRow
+        title={t('sync.locations')}
+        leading={<Icon name="bookmark-outline" />}
+        value={formatNumber(locations.length)}
+      />
       <ListRow title={t('sync.lastSynced')} leading={<Icon name="clock-outline" />} value={age} />
       {waitingCount > 0 && (
-        <ListRow title={t('sync.waiting')} leading={<Icon name="cloud-upload-outline" />} value={formatNumber(waitingCount)} />
+        <ListRow
+          title={t('sync.waiting')}
+          leading={<Icon name="cloud-upload-outline" />}
+          value={formatNumber(waitingCount)}
+        />
       )}
       {rejectedIds.length > 0 && (
         <ListRow

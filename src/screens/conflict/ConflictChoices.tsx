@@ -32,15 +32,24 @@ export const ConflictChoices = ({ conflict }: ConflictChoicesProps): ReactElemen
 
   return (
     <>
-      <AppText color="secondary">{t(original ? 'sync.conflict.message' : 'sync.conflict.deletedMessage')}</AppText>
+      <AppText color="secondary">
+        {t(original ? 'sync.conflict.message' : 'sync.conflict.deletedMessage')}
+      </AppText>
       <View className="flex-row flex-wrap gap-3">
         {original && (
           <VersionCard title={t('sync.conflict.original')} location={original} otherVersion={copy}>
             <ActionButton label={t('sync.conflict.keepOriginal')} {...getButtonProps('original')} />
           </VersionCard>
         )}
-        <VersionCard title={t(original ? 'sync.conflict.copy' : 'sync.conflict.edited')} location={copy} otherVersion={original}>
-          <ActionButton label={t(original ? 'sync.conflict.keepCopy' : 'sync.conflict.restore')} {...getButtonProps('copy')} />
+        <VersionCard
+          title={t(original ? 'sync.conflict.copy' : 'sync.conflict.edited')}
+          location={copy}
+          otherVersion={original}
+        >
+          <ActionButton
+            label={t(original ? 'sync.conflict.keepCopy' : 'sync.conflict.restore')}
+            {...getButtonProps('copy')}
+          />
         </VersionCard>
       </View>
       {original ? (

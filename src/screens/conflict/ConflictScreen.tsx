@@ -32,7 +32,10 @@ export const ConflictScreen = (): ReactElement => {
       <ScreenScrollView>
         {conflict === 'loading' && <Spinner />}
         {(conflict === 'gone' || conflict === 'unreadable') && (
-          <EmptyState title={t(`sync.conflict.${conflict}.title`)} message={t(`sync.conflict.${conflict}.message`)}>
+          <EmptyState
+            title={t(`sync.conflict.${conflict}.title`)}
+            message={t(`sync.conflict.${conflict}.message`)}
+          >
             <ActionButton label={t('common.done')} onPress={goBack} />
           </EmptyState>
         )}

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { deleteLocation, updateLocation } from '@/actions/locations';
+import { pauseSync } from '@/actions/sync/sync';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
@@ -16,6 +17,8 @@ export const EditLocationScreen = (): ReactElement => {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Read once, so that a deletion on another device does not close the editor and lose what was typed.
   const [location] = useState(() => getLocation(id));
+  // A version that arrived now would be overwritten on save. Held back, it becomes a conflict copy.
+  useEffect(pauseSync, []);
 
   if (!location) {
     return (

@@ -9,11 +9,13 @@ import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 
 import { useIsImporting } from './use-is-importing';
+import { useSyncRefreshControl } from './use-sync-refresh-control';
 
 export const EmptyLocations = (): ReactElement => {
   const services = useServices();
+  const refreshControl = useSyncRefreshControl();
   return (
-    <ScreenScrollView>
+    <ScreenScrollView refreshControl={refreshControl}>
       <EmptyState title={t('locations.empty.title')} message={t('locations.empty.message')}>
         <ActionButton
           icon="bookmark-plus-outline"

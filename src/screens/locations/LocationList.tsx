@@ -13,6 +13,7 @@ import { LocationListHeader } from './LocationListHeader';
 import { LocationMenu } from './LocationMenu';
 import { LocationRow } from './LocationRow';
 import { useListedLocations } from './use-listed-locations';
+import { useSyncRefreshControl } from './use-sync-refresh-control';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 88 };
@@ -26,11 +27,13 @@ export const LocationList = (): ReactElement => {
   const [query, setQuery] = useState('');
   const [menuLocation, setMenuLocation] = useState<Location | null>(null);
   const { matches, origin } = useListedLocations(query);
+  const refreshControl = useSyncRefreshControl();
 
   return (
     <View className="flex-1">
       <FlashList
         data={matches}
+        refreshControl={refreshControl}
         keyExtractor={getLocationId}
         renderItem={({ item }) => (
           <LocationRow location={item} origin={origin} onOpenMenu={setMenuLocation} />

@@ -11,7 +11,9 @@ import { describeOffset } from '@/helpers/describe-offset';
 import { t } from '@/i18n';
 import { useSettingsStore } from '@/stores/settings.store';
 
+import { ConflictPrompt } from './ConflictPrompt';
 import { NextSunEventLabel } from './NextSunEventLabel';
+import { RowSyncState } from './RowSyncState';
 
 interface LocationRowProps {
   location: Location;
@@ -30,6 +32,7 @@ export const LocationRow = memo(function LocationRow({
       <ListRow
         title={location.name}
         detail={describeOffset(origin, location, units)}
+        badge={<RowSyncState location={location} />}
         leading={<LocationIcon isHome={location.isHome} />}
         value={<NextSunEventLabel coordinates={location} />}
         onPress={() => showLocationOnMap(location)}
@@ -42,6 +45,7 @@ export const LocationRow = memo(function LocationRow({
           />
         }
       />
+      {location.syncState === 'conflict' && <ConflictPrompt location={location} />}
     </Card>
   );
 });

@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { importIncomingKml } from '@/actions/import-kml';
+import { openAccount } from '@/actions/session';
 import { Screen } from '@/components/layout/Screen';
+import { SyncStatusChip } from '@/components/sync/SyncStatusChip';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { useKmlImportStore } from '@/stores/kml-import.store';
@@ -10,7 +12,6 @@ import { useLocationsStore } from '@/stores/locations.store';
 import { EmptyLocations } from './EmptyLocations';
 import { ImportStatusCard } from './ImportStatusCard';
 import { LocationList } from './LocationList';
-import { SyncChip } from './SyncChip';
 import { useIsImporting } from './use-is-importing';
 
 export const LocationsScreen = (): ReactElement => {
@@ -24,7 +25,11 @@ export const LocationsScreen = (): ReactElement => {
   }, [services, incomingUri, isImporting]);
 
   return (
-    <Screen kind="tab" title={t('locations.title')} headerAccessory={<SyncChip />}>
+    <Screen
+      kind="tab"
+      title={t('locations.title')}
+      headerAccessory={<SyncStatusChip onPress={openAccount} />}
+    >
       <ImportStatusCard />
       {isEmpty ? <EmptyLocations /> : <LocationList />}
     </Screen>

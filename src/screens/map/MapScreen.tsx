@@ -8,10 +8,12 @@ import { MapControls } from './controls/MapControls';
 import { PortraitPanels } from './layout/PortraitPanels';
 import { WidePanels } from './layout/WidePanels';
 import { PlannerMap } from './PlannerMap';
+import { useTimeShortcuts } from './use-time-shortcuts';
 
 export const MapScreen = (): ReactElement => {
   const [insets, setInsets] = useState<Insets | null>(null);
   const Panels = useIsWideLayout() ? WidePanels : PortraitPanels;
+  useTimeShortcuts();
   return (
     <View className="flex-1 overflow-hidden bg-screen web:overflow-clip">
       {insets && <PlannerMap insets={insets} />}

@@ -30,7 +30,10 @@ export const KeyboardShortcutSettings = (): ReactElement | null => {
             value={
               <View className="flex-row gap-1">
                 {keyLabels.map((keyLabel) => (
-                  <View key={keyLabel} className="h-7 min-w-7 items-center justify-center rounded-md border border-outline bg-raised px-1.5">
+                  <View
+                    key={keyLabel}
+                    className="h-7 min-w-7 items-center justify-center rounded-md border border-outline bg-raised px-1.5"
+                  >
                     <AppText variant="caption">{keyLabel}</AppText>
                   </View>
                 ))}

@@ -10,7 +10,9 @@ import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { t } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/stores/settings.store';
 
+import { AccountSettings } from './AccountSettings';
 import { CalculationSettings } from './CalculationSettings';
+import { KeyboardShortcutSettings } from './KeyboardShortcutSettings';
 import { TimelineBandSettings } from './TimelineBandSettings';
 
 export const SettingsScreen = (): ReactElement => {
@@ -18,6 +20,7 @@ export const SettingsScreen = (): ReactElement => {
   return (
     <Screen kind="pushed" title={t('settings.title')}>
       <ScreenScrollView>
+        <AccountSettings />
         <Section title={t('settings.units.title')}>
           <SegmentedControl
             options={[
@@ -30,6 +33,7 @@ export const SettingsScreen = (): ReactElement => {
         </Section>
         <CalculationSettings />
         <TimelineBandSettings />
+        <KeyboardShortcutSettings />
         <ListCard>
           <ListRow
             leading={<Icon name="information-outline" />}

@@ -15,7 +15,10 @@ export const startTcpProxy = async (targetUrl) => {
 
   const server = createServer({ noDelay: true }, (client) => {
     const upstream = connect({ port: Number(target.port || 5432), host: target.hostname, noDelay: true });
-    for (const [socket, peer] of [[client, upstream], [upstream, client]]) {
+    for (const [socket, peer] of [
+      [client, upstream],
+      [upstream, client],
+    ]) {
       sockets.add(socket);
       socket.pipe(peer);
       socket.on('error', () => peer.destroy());

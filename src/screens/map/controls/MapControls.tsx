@@ -12,6 +12,7 @@ import { MapTypeNotice } from './MapTypeNotice';
 import { MyPositionButton } from './MyPositionButton';
 import { PinButtons } from './PinButtons';
 import { ShadowChip } from './ShadowChip';
+import { SharePlanButton } from './SharePlanButton';
 
 const PILL_CLASSES = 'top-2 rounded-full border border-raised bg-surface/95';
 
@@ -30,6 +31,7 @@ export const MapControls = ({ insets }: MapControlsProps): ReactElement => (
     </ControlGroup>
     <ControlGroup id="tools" className={`right-3 ${PILL_CLASSES}`}>
       <MapTypeButton />
+      <SharePlanButton />
     </ControlGroup>
     <ControlGroup id="status" className="inset-x-16 top-2 max-w-md gap-1">
       <MapHints />

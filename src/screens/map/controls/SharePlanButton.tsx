@@ -9,7 +9,11 @@ export const SharePlanButton = (): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton variant="floating" icon="share-variant-outline" label={t('companion.share.action')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="share-variant-outline"
+        label={t('companion.share.action')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <SharePlanSheet onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -45,7 +45,11 @@ export const SharePlanSheet = ({ onClose }: SharePlanSheetProps): ReactElement =
         />
       </Card>
       <AppText color="secondary">{t('companion.share.message')}</AppText>
-      <ActionButton icon="link-variant" label={t('companion.share.copy')} onPress={() => copyAndClose(link)} />
+      <ActionButton
+        icon="link-variant"
+        label={t('companion.share.copy')}
+        onPress={() => copyAndClose(link)}
+      />
       {services.handoff.shareText && (
         // The sheet closes afterwards, because iOS cannot present from a modal that is closing.
         <ActionButton
@@ -56,7 +60,12 @@ export const SharePlanSheet = ({ onClose }: SharePlanSheetProps): ReactElement =
         />
       )}
       {link !== appLink && (
-        <ActionButton variant="secondary" icon="cellphone" label={t('companion.share.copyAppLink')} onPress={() => copyAndClose(appLink)} />
+        <ActionButton
+          variant="secondary"
+          icon="cellphone"
+          label={t('companion.share.copyAppLink')}
+          onPress={() => copyAndClose(appLink)}
+        />
       )}
     </ModalSheet>
   );
