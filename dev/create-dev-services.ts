@@ -1,6 +1,9 @@
 import { readAppConfig } from '@/services/app-config';
 import { createServices } from '@/services/create-services';
+import { createElevationService } from '@/services/elevation.service';
+import { decodePng } from '@/services/png-codec';
 import type { Services } from '@/services/services';
+import { createTerrainTileLoader } from '@/services/terrain-tile-loader';
 
 import { createSampleMapService } from './sample-map/sample-map.service';
 import { createSimulatedCompass } from './simulated-compass';
@@ -18,6 +21,11 @@ export const createDevServices = (): Services => {
     ...services,
     compass: services.compass ?? createSimulatedCompass(),
     offlinePacks: services.offlinePacks ?? createSimulatedOfflinePacks(),
+    elevation: config.mapboxToken
+      ? services.elevation
+      : createElevationService(
+          createTerrainTileLoader({ apiUrl: standInUrl, accessToken: 'sample', decodePng }),
+        ),
     getInitialPlace: () => LAUREBINA,
     map: config.mapboxToken ? services.map : createSampleMapService(standInUrl),
   };

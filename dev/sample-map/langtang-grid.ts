@@ -1,16 +1,9 @@
 import sharp from 'sharp';
 
-import { clamp } from '@/domain/math/numbers';
 import { decodeTerrainRgb } from '@/domain/terrain/terrain-rgb';
+import type { TileAddress } from '@/domain/terrain/tiles';
 
-import {
-  getDataPath,
-  GRID_CELLS_PER_TILE,
-  GRID_HEIGHT,
-  GRID_WIDTH,
-  LANGTANG_TILES,
-  type TileAddress,
-} from './sample-data';
+import { getDataPath, GRID_CELLS_PER_TILE, GRID_HEIGHT, GRID_WIDTH, LANGTANG_TILES } from './sample-data';
 
 /** The grid position of a tile's first pixel centre, where cell centres are at integers. */
 export interface GridWindow {
@@ -18,6 +11,10 @@ export interface GridWindow {
   firstRow: number;
   cellsPerPixel: number;
 }
+
+// tsx reads an imported binding through a getter, which is several times slower in a per-pixel loop.
+const COLUMN_COUNT = GRID_WIDTH;
+const ROW_COUNT = GRID_HEIGHT;
 
 const FLAT_GROUND_ELEVATION_M = 0;
 
@@ -36,13 +33,13 @@ export const getGridWindow = ({ z, x, y }: TileAddress, sizePx: number): GridWin
 
 /** Interpolates bilinearly. A position outside the grid takes the value of the nearest edge. */
 export const sampleGrid = (grid: Float32Array, column: number, row: number): number => {
-  const x = clamp(column, 0, GRID_WIDTH - 1.001);
-  const y = clamp(row, 0, GRID_HEIGHT - 1.001);
-  const index = Math.floor(y) * GRID_WIDTH + Math.floor(x);
+  const x = Math.min(Math.max(column, 0), COLUMN_COUNT - 1.001);
+  const y = Math.min(Math.max(row, 0), ROW_COUNT - 1.001);
+  const index = Math.floor(y) * COLUMN_COUNT + Math.floor(x);
   const fractionX = x - Math.floor(x);
   const north = grid[index]! + (grid[index + 1]! - grid[index]!) * fractionX;
   const south =
-    grid[index + GRID_WIDTH]! + (grid[index + GRID_WIDTH + 1]! - grid[index + GRID_WIDTH]!) * fractionX;
+    grid[index + COLUMN_COUNT]! + (grid[index + COLUMN_COUNT + 1]! - grid[index + COLUMN_COUNT]!) * fractionX;
   return north + (south - north) * (y - Math.floor(y));
 };
 
@@ -56,7 +53,7 @@ export const sampleElevationTile = (
   return new Float32Array(sizePx * sizePx).map((_, index) => {
     const column = firstColumn + (index % sizePx) * cellsPerPixel;
     const row = firstRow + Math.floor(index / sizePx) * cellsPerPixel;
-    const isInside = column >= -0.5 && column < GRID_WIDTH && row >= -0.5 && row < GRID_HEIGHT;
+    const isInside = column >= -0.5 && column < COLUMN_COUNT && row >= -0.5 && row < ROW_COUNT;
     return isInside ? sampleGrid(grid, column, row) : FLAT_GROUND_ELEVATION_M;
   });
 };

@@ -1,11 +1,12 @@
 import sharp from 'sharp';
 
 import { encodeTerrainRgb } from '@/domain/terrain/terrain-rgb';
+import type { TileAddress } from '@/domain/terrain/tiles';
 import { memoizeLast } from '@/helpers/memoize-last';
 
 import { readLangtangGrid, sampleElevationTile } from './langtang-grid';
 import { computeHillshade, RELIEF_TILE_SIZE_PX, renderReliefTile } from './relief-tile';
-import { getDataPath, type TileAddress, WORLD_IMAGE_SIZE_PX } from './sample-data';
+import { getDataPath, WORLD_IMAGE_SIZE_PX } from './sample-data';
 import type { SampleTheme } from './themes';
 
 const TERRAIN_TILE_SIZE_PX = 256;

@@ -1,10 +1,8 @@
 import path from 'node:path';
 
-export interface TileAddress {
-  z: number;
-  x: number;
-  y: number;
-}
+import { fromMercator } from '@/domain/geodesy/web-mercator';
+import type { TileAddress } from '@/domain/terrain/tiles';
+import type { BoundingBox } from '@/domain/types';
 
 /** A block of tiles, from its north-west tile. */
 export interface TileBlock extends TileAddress {
@@ -23,3 +21,9 @@ export const WORLD_IMAGE_SIZE_PX = 4096;
 export const GLYPH_RANGES = ['0-255', '256-511', '7680-7935', '8192-8447'];
 
 export const getDataPath = (fileName: string): string => path.join(__dirname, 'data', fileName);
+
+export const getBlockBounds = ({ z, x, y, columnCount, rowCount }: TileBlock): BoundingBox => {
+  const northWest = fromMercator({ x: x / 2 ** z, y: y / 2 ** z });
+  const southEast = fromMercator({ x: (x + columnCount) / 2 ** z, y: (y + rowCount) / 2 ** z });
+  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+};

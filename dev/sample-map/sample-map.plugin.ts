@@ -3,10 +3,11 @@ import { readFile } from 'node:fs/promises';
 import type { FastifyPluginAsync } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
+import type { TileAddress } from '@/domain/terrain/tiles';
 import type { BaseStyleId } from '@/services/map.service';
 
 import { createReliefTile, createTerrainTile, createWorldTile } from './raster-tiles';
-import { getDataPath, GLYPH_RANGES, type TileAddress } from './sample-data';
+import { getDataPath, GLYPH_RANGES } from './sample-data';
 import { createStyleDocument } from './style-document';
 import { SAMPLE_THEMES } from './themes';
 import { createVectorTile } from './vector-tiles';

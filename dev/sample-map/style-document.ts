@@ -1,21 +1,13 @@
 import type { StyleSpecification } from 'mapbox-gl';
 
-import { fromMercator } from '@/domain/geodesy/web-mercator';
-import type { BoundingBox } from '@/domain/types';
 import type { BaseStyleId } from '@/services/map.service';
 
-import { LANGTANG_TILES, type TileBlock } from './sample-data';
-import { createGroundLayers, createLabelLayers, createRoadLayers } from './style-layers';
+import { getBlockBounds, LANGTANG_TILES } from './sample-data';
+import { createEdgeFadeLayer, createGroundLayers, createLabelLayers, createRoadLayers } from './style-layers';
 import { SAMPLE_THEMES } from './themes';
 import { MAX_VECTOR_ZOOM } from './vector-tiles';
 
-const ATTRIBUTION = 'Sample map © OpenStreetMap, Mapbox, GeoNames';
-
-const getBounds = ({ z, x, y, columnCount, rowCount }: TileBlock): BoundingBox => {
-  const northWest = fromMercator({ x: x / 2 ** z, y: y / 2 ** z });
-  const southEast = fromMercator({ x: (x + columnCount) / 2 ** z, y: (y + rowCount) / 2 ** z });
-  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
-};
+const ATTRIBUTION = '© OpenStreetMap, Mapbox';
 
 export const createStyleDocument = (styleId: BaseStyleId, baseUrl: string): StyleSpecification => {
   const theme = SAMPLE_THEMES[styleId];
@@ -35,7 +27,7 @@ export const createStyleDocument = (styleId: BaseStyleId, baseUrl: string): Styl
         tileSize: 256,
         minzoom: 8,
         maxzoom: 16,
-        bounds: getBounds(LANGTANG_TILES),
+        bounds: getBlockBounds(LANGTANG_TILES),
       },
       vector: {
         type: 'vector',
@@ -47,6 +39,7 @@ export const createStyleDocument = (styleId: BaseStyleId, baseUrl: string): Styl
     layers: [
       ...createGroundLayers(theme),
       ...(theme.road ? createRoadLayers(theme.road) : []),
+      createEdgeFadeLayer(theme),
       ...(theme.label ? createLabelLayers(theme.label) : []),
     ],
   };

@@ -57,6 +57,15 @@ export const createGroundLayers = (theme: SampleTheme): LayerSpecification[] => 
   createFillLayer('building', theme.building, 12),
 ];
 
+export const createEdgeFadeLayer = (theme: SampleTheme): LayerSpecification => ({
+  ...FEATURES,
+  id: 'edge-fade',
+  type: 'fill',
+  minzoom: 10,
+  filter: matchLayer('edge-fade'),
+  paint: { 'fill-color': theme.land, 'fill-opacity': ['get', 'opacity'], 'fill-antialias': false },
+});
+
 export const createRoadLayers = (color: string): LayerSpecification[] =>
   [
     { id: 'paths', classes: ['path', 'track', 'service'], widthPx: 0.8, opacity: 0.4 },

@@ -11,9 +11,11 @@ import { fromGeojsonVt } from 'vt-pbf';
 import { toLonLat } from '@/domain/geodesy/coordinates';
 import { fromMercator } from '@/domain/geodesy/web-mercator';
 import { decodeTowns, getCellKey, type TownTable } from '@/domain/places/town-table';
+import type { TileAddress } from '@/domain/terrain/tiles';
 import { memoizeLast } from '@/helpers/memoize-last';
 
-import { getDataPath, type TileAddress } from './sample-data';
+import { listEdgeFadeFeatures } from './edge-fade';
+import { getDataPath } from './sample-data';
 
 type TileIndex = ReturnType<typeof createTileIndex>;
 
@@ -36,7 +38,7 @@ const getFeatureIndex = memoizeLast((): TileIndex => {
     properties: { layer: 'land' },
     geometry: { type: 'Polygon', coordinates: rings.map((ring) => decode(ring, worldOutline.precision)) },
   }));
-  return indexFeatures([...land, ...features]);
+  return indexFeatures([...land, ...features, ...listEdgeFadeFeatures()]);
 });
 
 const listTownFeatures = ({ z, x, y }: TileAddress): Feature[] => {

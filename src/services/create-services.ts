@@ -10,16 +10,20 @@ import { createCompassService } from './compass.adapter';
 import { createConnectivityService } from './connectivity.service';
 import { createDeviceService } from './device.service';
 import { createDocumentService } from './document.service';
+import { createElevationService } from './elevation.service';
 import { createHandoffService } from './handoff.service';
 import { createKeyboardService } from './keyboard.service';
 import { createMapService } from './map.service';
 import { createMapSources } from './map-sources';
 import { createOfflinePackService } from './offline-pack.adapter';
+import { createPngUri, decodePng, releasePngUri } from './png-codec';
 import { createPositionService } from './position.service';
 import { createSecretStorage } from './secret-storage.service';
 import { createServerClient } from './server-client';
 import type { Services } from './services';
+import { createTerrainTileLoader } from './terrain-tile-loader';
 
+const MAPBOX_API_URL = 'https://api.mapbox.com';
 const GREENWICH: Town = { name: 'Greenwich', lat: 51.4779, lon: -0.0015 };
 
 export const createServices = (config: AppConfig): Services => {
@@ -32,12 +36,16 @@ export const createServices = (config: AppConfig): Services => {
     createUuid: randomUUID,
     device,
     documents: createDocumentService(),
+    elevation: createElevationService(
+      createTerrainTileLoader({ apiUrl: MAPBOX_API_URL, accessToken: config.mapboxToken, decodePng }),
+    ),
     getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
     handoff: createHandoffService(),
     keyboard: createKeyboardService(),
     map: createMapService(config.mapboxToken),
     mapSources: createMapSources(config),
     offlinePacks: createOfflinePackService(),
+    overlayImages: { createUri: createPngUri, releaseUri: releasePngUri },
     position: createPositionService(),
     secretStorage: createSecretStorage(),
     server: config.serverUrl ? createServerClient(config.serverUrl) : null,

@@ -5,11 +5,13 @@ import type { CompassService } from './compass.service';
 import type { ConnectivityService } from './connectivity.service';
 import type { DeviceService } from './device.service';
 import type { DocumentService } from './document-types';
+import type { ElevationService } from './elevation.service';
 import type { HandoffService } from './handoff.service';
 import type { KeyboardService } from './key-press';
 import type { MapService } from './map.service';
 import type { MapSources } from './map-sources';
 import type { OfflinePackService } from './offline-pack.service';
+import type { OverlayImageService } from './overlay-image.service';
 import type { PositionService } from './position.service';
 import type { SecretStorage } from './secret-storage';
 import type { ServerClient } from './server-client';
@@ -21,6 +23,7 @@ export interface Services extends Storage {
   createUuid: () => string;
   device: DeviceService;
   documents: DocumentService;
+  elevation: ElevationService;
   /** Where the first launch opens. */
   getInitialPlace: () => Town;
   handoff: HandoffService;
@@ -28,6 +31,7 @@ export interface Services extends Storage {
   map: MapService;
   mapSources: MapSources;
   offlinePacks: OfflinePackService | null;
+  overlayImages: OverlayImageService;
   position: PositionService;
   secretStorage: SecretStorage;
   /** Null in a phone build without a server address. */

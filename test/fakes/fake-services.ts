@@ -6,8 +6,10 @@ import { createStorage } from '@/storage/storage';
 import { createFakeConnectivity } from './fake-connectivity';
 import { createFakeDevice } from './fake-device';
 import { createFakeDocuments } from './fake-documents';
+import { createFakeElevation } from './fake-elevation';
 import { createFakeHandoff } from './fake-handoff';
 import { createFakeOfflinePacks } from './fake-offline-packs';
+import { createFakeOverlayImages } from './fake-overlay-images';
 import { createFakeCompass, createFakePosition } from './fake-position';
 import { createFakeSecretStorage } from './fake-secret-storage';
 import { createFakeServer } from './fake-server';
@@ -20,6 +22,7 @@ export const createFakeServices = (overrides = {}) => ({
   createUuid: randomUUID,
   device: createFakeDevice(),
   documents: createFakeDocuments(),
+  elevation: createFakeElevation(),
   getInitialPlace: () => ({ name: 'London', lat: 51.5, lon: -0.13 }),
   handoff: createFakeHandoff(),
   map: createMapService('pk.test'),
@@ -29,6 +32,7 @@ export const createFakeServices = (overrides = {}) => ({
   },
   compass: createFakeCompass(),
   offlinePacks: createFakeOfflinePacks(),
+  overlayImages: createFakeOverlayImages(),
   position: createFakePosition(),
   keyboard: null,
   secretStorage: createFakeSecretStorage(),

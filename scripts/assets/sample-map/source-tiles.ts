@@ -3,7 +3,9 @@ import { readFileSync } from 'node:fs';
 import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
-import type { TileAddress, TileBlock } from '../../../dev/sample-map/sample-data';
+import type { TileAddress } from '@/domain/terrain/tiles';
+
+import type { TileBlock } from '../../../dev/sample-map/sample-data';
 import { resolveSourceFile } from '../asset-files';
 
 export interface SourceTile extends TileAddress {
