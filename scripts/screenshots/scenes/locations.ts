@@ -69,6 +69,15 @@ const createListScene = (name: string, prepare?: Scene['prepare']): Scene => ({
   },
 });
 
+const createMapScene = (name: string, points: SamplePoint[]): Scene => ({
+  name,
+  prepare: async (page) => {
+    await pressTab(page, 'Locations');
+    await importPoints(page, points);
+    await pressTab(page, 'Map');
+  },
+});
+
 export const scenes: Scene[] = [
   { name: 'locations-empty', path: '/locations' },
   createListScene('locations-list', (page) => pressTab(page, 'Distance')),
@@ -77,15 +86,8 @@ export const scenes: Scene[] = [
     await pressTab(page, 'Distance');
     await pressButton(page, 'More for Gosaikunda shore');
   }),
-  createListScene('locations-markers', (page) => pressTab(page, 'Map')),
-  {
-    name: 'locations-markers-dense',
-    path: '/locations',
-    prepare: async (page: Page): Promise<void> => {
-      await importPoints(page, createManyPoints(10_000));
-      await pressTab(page, 'Map');
-    },
-  },
+  createMapScene('locations-markers', SAMPLE_POINTS),
+  createMapScene('locations-markers-dense', createManyPoints(10_000)),
   {
     name: 'locations-import-result',
     path: '/locations',

@@ -102,6 +102,10 @@ describe('parseKmlFile', () => {
     expect(parsePlacemark('Ridge', '1,2', `<description>a${lineEnd}b</description>`).notes).toBe('a\nb');
   });
 
+  it('reads a no-break space in a name as a space', () => {
+    expect(parsePlacemark('Lone\u00a0rowan').name).toBe('Lone rowan');
+  });
+
   it('cuts a name at 80 code points', () => {
     expect(parsePlacemark('🌄'.repeat(81))).toMatchObject({ name: '🌄'.repeat(80), isNameShortened: true });
   });

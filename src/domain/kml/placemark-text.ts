@@ -28,7 +28,8 @@ const toStandardElements = ({ name, notes }: PlacemarkText): PlacemarkElements =
 });
 
 const fromStandardElements = ({ name, description }: PlacemarkElements): PlacemarkText => ({
-  name: name.trim(),
+  // A no-break space would make a duplicate look like another name.
+  name: name.replace(/\u00a0/g, ' ').trim(),
   notes: convertDescriptionToText(description),
 });
 

@@ -36,7 +36,7 @@ export const LocationFields = ({
   const hidesCoordinatesError = focusedField === 'coordinates' && !hasSubmitted;
 
   return (
-    <View className="gap-4 pb-2">
+    <View className="gap-4 py-2">
       <TextField
         label={t('locations.editor.name')}
         value={form.name}

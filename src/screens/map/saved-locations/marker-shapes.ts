@@ -9,7 +9,7 @@ export const MARKERS_OVERLAY_ID = 'saved-locations';
 
 /** Each label is a native view, and the map takes about 100 of those in all. */
 const MAX_LABEL_COUNT = 48;
-export const NAME_WIDTH_PX = 104;
+export const NAME_WIDTH_PX = 120;
 
 export const createMarkerFeatures = (clusters: LocationCluster[]): FeatureCollection => ({
   type: 'FeatureCollection',
