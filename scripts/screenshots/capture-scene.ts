@@ -4,16 +4,17 @@ import type { Browser, Page } from 'playwright-core';
 import type { Scene } from './scene';
 
 export const DEVICES = {
-  phone: { width: 390, height: 844, scale: 2, safeArea: { top: 47, bottom: 34 } },
-  small: { width: 320, height: 568, scale: 2, safeArea: { top: 20 } },
-  landscape: { width: 844, height: 390, scale: 2, safeArea: { left: 47, right: 47, bottom: 21 } },
-  desktop: { width: 1440, height: 900, scale: 1, safeArea: {} },
+  phone: { width: 390, height: 844, safeArea: { top: 47, bottom: 34 } },
+  small: { width: 320, height: 568, safeArea: { top: 20 } },
+  landscape: { width: 844, height: 390, safeArea: { left: 47, right: 47, bottom: 21 } },
+  desktop: { width: 1440, height: 900, safeArea: {} },
 };
 
 export type Device = (typeof DEVICES)[keyof typeof DEVICES];
 
 const DEFAULT_NOW = '2027-05-19T10:20:00Z';
 const FIRST_BUNDLE_TIMEOUT_MS = 400_000;
+const MAP_TIMEOUT_MS = 60_000;
 const SETTLE_DURATION_MS = 1500;
 
 /** Notices from the software GPU and from libraries' own code, which the app cannot act on. */
@@ -23,6 +24,16 @@ const IGNORED_MESSAGES =
 const dismissHints = async (page: Page): Promise<void> => {
   const button = page.getByRole('button', { name: 'Dismiss' }).first();
   while (await button.isVisible()) await button.dispatchEvent('click');
+};
+
+const waitForMap = async (page: Page): Promise<void> => {
+  const options = { timeout: MAP_TIMEOUT_MS };
+  if (await page.locator('.web-map').last().isVisible())
+    await page.locator('.web-map canvas').last().waitFor(options);
+  await page
+    .getByLabel('Loading the map')
+    .last()
+    .waitFor({ ...options, state: 'hidden' });
 };
 
 const findAccessibilityProblems = async (page: Page): Promise<string[]> => {
@@ -36,6 +47,8 @@ interface CaptureOptions {
   browser: Browser;
   appUrl: string;
   device: Device;
+  /** Device pixels per point. */
+  scale: number;
   outputPath: string;
   checksAccessibility: boolean;
 }
@@ -43,11 +56,11 @@ interface CaptureOptions {
 /** Saves the scene's picture, and returns its console errors, warnings and serious accessibility findings. */
 export const captureScene = async (
   scene: Scene,
-  { browser, appUrl, device, outputPath, checksAccessibility }: CaptureOptions,
+  { browser, appUrl, device, scale, outputPath, checksAccessibility }: CaptureOptions,
 ): Promise<string[]> => {
   const context = await browser.newContext({
     viewport: device,
-    deviceScaleFactor: device.scale,
+    deviceScaleFactor: scale,
     locale: 'en-GB',
     colorScheme: 'dark',
   });
@@ -66,10 +79,11 @@ export const captureScene = async (
     await page.clock.setSystemTime(scene.now ?? DEFAULT_NOW);
     await page.goto(`${appUrl}${scene.path ?? '/'}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await page.getByRole('button').first().waitFor({ timeout: 90_000 });
-    await page.waitForLoadState('networkidle');
+    await waitForMap(page);
     if (!scene.keepsHints) await dismissHints(page);
     await scene.prepare?.(page);
     await page.waitForTimeout(SETTLE_DURATION_MS);
+    await waitForMap(page);
   } catch (error) {
     problems.push(String(error));
   }

@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--port N] [--devices phone,small,landscape,desktop] [--axe] [NAME_PATTERN]
+// Usage: npm run screenshots -- [--port N] [--devices phone,small,landscape,desktop] [--scale N] [--axe] [NAME_PATTERN]
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -25,6 +25,7 @@ const captureScreenshots = async (): Promise<void> => {
     options: {
       port: { type: 'string', default: String(DEFAULT_BUNDLER_PORT) },
       devices: { type: 'string', default: 'phone' },
+      scale: { type: 'string', default: '1' },
       axe: { type: 'boolean', default: false },
     },
   });
@@ -44,6 +45,7 @@ const captureScreenshots = async (): Promise<void> => {
           browser,
           appUrl: app.url,
           device,
+          scale: Number(values.scale),
           outputPath,
           checksAccessibility: values.axe,
         });
