@@ -20,6 +20,10 @@ const KML_DOCUMENT_TYPES = [
   },
 ];
 
+// With an https server, its plan links open in the app. See "Plan links" in docs/server.md.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const PLAN_LINK_HOSTS = serverUrl.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
+
 // Absolute paths let dev/app.config.js reuse this file.
 const resolvePath = (relativePath) => path.join(__dirname, relativePath);
 
@@ -36,6 +40,9 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    ...(PLAN_LINK_HOSTS.length > 0 && {
+      associatedDomains: PLAN_LINK_HOSTS.map((host) => `applinks:${host}`),
+    }),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // iOS then hands over a copy, which needs no security-scoped access.
@@ -62,6 +69,12 @@ module.exports = {
   android: {
     package: APPLICATION_ID,
     intentFilters: [
+      ...PLAN_LINK_HOSTS.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, path: '/plan' }],
+      })),
       {
         action: 'VIEW',
         category: ['DEFAULT'],
@@ -93,6 +106,7 @@ module.exports = {
     ],
     'expo-font',
     'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     [
       'expo-location',

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from 'playwright-core';
+
+import type { RemoteLocation } from '@/domain/sync/protocol';
+
+import { getStandInPort } from '../../../dev/ports';
+import { pressButton, type Scene } from '../scene';
+
+const REFUSED_REQUEST = /Failed to load resource/;
+
+const getStandInUrl = (page: Page): string =>
+  `http://localhost:${getStandInPort(Number(new URL(page.url()).port))}`;
+
+/** Each scene has its own address, so that it starts with an empty account and no used-up limit. */
+const requestCode = async (page: Page): Promise<string> => {
+  const email = `mira.${randomUUID().slice(0, 4)}@example.com`;
+  await page.getByLabel('Email address').fill(email);
+  await pressButton(page, 'Email me a code');
+  await page.getByLabel('Six-digit code').waitFor();
+  return (await (await page.request.get(`${getStandInUrl(page)}/dev/codes/${email}`)).json()).code;
+};
+
+/** Signs in to an account in which two other devices have edited one location. Resolves to the token. */
+const signInWithConflict = async (page: Page): Promise<string> => {
+  const code = await requestCode(page);
+  const verification = page.waitForResponse(
+    (response) => response.url().endsWith('/auth/verify') && response.status() === 200,
+  );
+  await page.getByLabel('Six-digit code').fill(code);
+  const { token } = await (await verification).json();
+
+  const upload = (id: string, fields: Partial<RemoteLocation>): Promise<unknown> => {
+    const time = new Date().toISOString();
+    const content = {
+      notes: '',
+      isHome: false,
+      elevationM: null,
+      timeZoneId: 'Asia/Kathmandu',
+      deletedAt: null,
+    };
+    return page.request.put(`${getStandInUrl(page)}/locations/${id}`, {
+      headers: { Authorization: `Bearer ${token}` },
+      data: {
+        ...content,
+        createdAt: time,
+        updatedAt: time,
+        baseRevision: 0,
+        mutationId: randomUUID(),
+        ...fields,
+      },
+    });
+  };
+  const [lakeId, lake] = [randomUUID(), { name: 'Gosainkunda shore', lat: 28.0833, lon: 85.4144 }];
+  await upload(lakeId, { ...lake, notes: 'Calm water before 6:00. Bring the 14 mm.' });
+  await upload(lakeId, { ...lake, notes: 'The east path is icy until May.' });
+  await upload(randomUUID(), { name: 'Laurebina pass', lat: 28.0748, lon: 85.4297, isHome: true });
+  await upload(randomUUID(), { name: 'Kyanjin Ri', lat: 28.2226, lon: 85.5737 });
+  await pressButton(page, 'Sync now');
+  await page.getByText('Conflicts to settle').waitFor();
+  await page.getByRole('button', { name: 'Sync now', disabled: false }).waitFor();
+  return token;
+};
+
+const showSyncedList = async (page: Page): Promise<void> => {
+  await pressButton(page, /^Sync: /);
+  await signInWithConflict(page);
+  await pressButton(page, 'Back');
+};
+
+export const scenes: Scene[] = [
+  { name: 'account-email', path: '/account' },
+  {
+    name: 'account-code',
+    path: '/account',
+    prepare: async (page) => page.getByLabel('Six-digit code').fill((await requestCode(page)).slice(0, 4)),
+  },
+  {
+    name: 'account-wrong-code',
+    path: '/account',
+    expectedErrors: REFUSED_REQUEST,
+    prepare: async (page) =>
+      page.getByLabel('Six-digit code').fill((await requestCode(page)) === '000000' ? '111111' : '000000'),
+  },
+  { name: 'account-signed-in', path: '/account', prepare: signInWithConflict },
+  {
+    name: 'account-expired',
+    path: '/account',
+    expectedErrors: REFUSED_REQUEST,
+    prepare: async (page) => {
+      const headers = { Authorization: `Bearer ${await signInWithConflict(page)}` };
+      await page.request.post(`${getStandInUrl(page)}/auth/sign-out`, { headers });
+      await pressButton(page, 'Sync now');
+    },
+  },
+  { name: 'sync-locations', path: '/locations', prepare: showSyncedList },
+  {
+    name: 'sync-conflict',
+    path: '/locations',
+    prepare: async (page) => {
+      await showSyncedList(page);
+      await pressButton(page, /^Settle the conflict/);
+    },
+  },
+  { name: 'places-results', path: '/search', prepare: (page) => page.getByRole('searchbox').fill('Kath') },
+  {
+    name: 'places-unavailable',
+    path: '/search',
+    expectedErrors: REFUSED_REQUEST,
+    prepare: async (page) => {
+      await page.route('**/geocode?*', (route) => route.abort());
+      await page.getByRole('searchbox').fill('Kath');
+    },
+  },
+  { name: 'share-plan', prepare: (page) => pressButton(page, 'Share this plan') },
+];
