@@ -79,8 +79,12 @@ export const scenes: Scene[] = [
     name: 'account-wrong-code',
     path: '/account',
     expectedErrors: REFUSED_REQUEST,
-    prepare: async (page) =>
-      page.getByLabel('Six-digit code').fill((await requestCode(page)) === '000000' ? '111111' : '000000'),
+    prepare: async (page) => {
+      await page
+        .getByLabel('Six-digit code')
+        .fill((await requestCode(page)) === '000000' ? '111111' : '000000');
+      await page.getByText(/wrong or has expired/).waitFor();
+    },
   },
   { name: 'account-signed-in', path: '/account', prepare: signInWithConflict },
   {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { type AccountFailure, requestSignInCode, signIn } from '@/actions/account';
 import { showToast } from '@/actions/toast';
 import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/controls/AppText';
 import { Chip } from '@/components/controls/Chip';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@/domain/sync/sign-in';
 import { SECOND_MS } from '@/domain/time/durations';
@@ -75,13 +76,21 @@ export const CodeStep = ({ server, email, onChangeEmail }: CodeStepProps): React
         isBusy={activity === 'verifying'}
         onPress={() => void submitCode(code)}
       />
-      <ActionButton
-        variant="secondary"
-        label={seconds > 0 ? t('account.code.resendIn', { seconds }) : t('account.code.resend')}
-        isDisabled={seconds > 0 || activity === 'verifying'}
-        isBusy={activity === 'resending'}
-        onPress={() => void resendCode()}
-      />
+      {seconds > 0 ? (
+        <View className="min-h-12 justify-center">
+          <AppText color="secondary" className="text-center">
+            {t('account.code.resendIn', { seconds })}
+          </AppText>
+        </View>
+      ) : (
+        <ActionButton
+          variant="secondary"
+          label={t('account.code.resend')}
+          isDisabled={activity === 'verifying'}
+          isBusy={activity === 'resending'}
+          onPress={() => void resendCode()}
+        />
+      )}
       <View className="flex-row justify-center">
         <Chip icon="pencil-outline" label={t('account.code.changeEmail')} onPress={onChangeEmail} />
       </View>

@@ -60,7 +60,8 @@ describe('signing in', () => {
     await renderApp({ path: '/account' });
     await requestCode();
     await advanceTime(10_000);
-    expect(screen.getByRole('button', { name: 'Send a new code in 20 s' })).toBeDisabled();
+    expect(screen.getByText('Send a new code in 20 s')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
     await advanceTime(20_000);
     await press('Send a new code');
     expect(screen.getByText('A new code is on its way')).toBeOnTheScreen();
