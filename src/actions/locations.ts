@@ -1,13 +1,23 @@
 import { applyDraft, createLocation } from '@/domain/locations/apply-draft';
-import { type Location, type LocationDraft, locationDraftSchema } from '@/domain/locations/location';
+import {
+  type Location,
+  type LocationDraft,
+  locationDraftSchema,
+  type UnsavedLocation,
+} from '@/domain/locations/location';
+import { createElevationQuery } from '@/domain/terrain/point-elevation';
+import { TerrainCoverageError } from '@/domain/terrain/tiles';
 import { t } from '@/i18n';
+import { TerrainUnavailableError } from '@/services/elevation.service';
 import type { Services } from '@/services/services';
 import type { OwnerAccountId } from '@/storage/location.repository';
 import { getHomeLocation, getLocation, mergeLocations, useLocationsStore } from '@/stores/locations.store';
 
 import { showToast } from './toast';
 
-export type LocationServices = Pick<Services, 'locationRepository' | 'createUuid'>;
+export type LocationServices = Pick<Services, 'locationRepository' | 'createUuid' | 'elevation'>;
+
+type WriteServices = Pick<Services, 'locationRepository' | 'elevation'>;
 
 type LocationWrite = (owner: OwnerAccountId) => Promise<Location[]>;
 
@@ -44,31 +54,41 @@ const commitOrReport = async (write: LocationWrite): Promise<Location | null> =>
   }
 };
 
-/** Saves a new location. Resolves to null after reporting a failure. */
-export const saveLocation = (
-  { locationRepository, createUuid }: LocationServices,
-  draft: LocationDraft,
+/** Does not wait for the elevation. If that is unavailable, it is looked up when the location is next opened. */
+const writeLocation = async (
+  services: WriteServices,
+  location: UnsavedLocation,
 ): Promise<Location | null> => {
-  const location = createLocation(locationDraftSchema.parse(draft), createUuid(), new Date().toISOString());
-  return commitOrReport((owner) => locationRepository.writeLocations(owner, [location]));
+  const saved = await commitOrReport((owner) =>
+    services.locationRepository.writeLocations(owner, [location]),
+  );
+  if (saved?.elevationM === null) void lookUpElevation(services, saved);
+  return saved;
+};
+
+/** Saves a new location. Resolves to null after reporting a failure. */
+export const saveLocation = (services: LocationServices, draft: LocationDraft): Promise<Location | null> => {
+  const location = createLocation(
+    locationDraftSchema.parse(draft),
+    services.createUuid(),
+    new Date().toISOString(),
+  );
+  return writeLocation(services, location);
 };
 
 /** Also restores a location that was deleted meanwhile. Resolves to null after reporting a failure. */
 export const updateLocation = (
-  { locationRepository }: Pick<Services, 'locationRepository'>,
+  services: WriteServices,
   location: Location,
   draft: LocationDraft,
 ): Promise<Location | null> => {
   const current = getLocation(location.id) ?? location;
   const updated = applyDraft(current, locationDraftSchema.parse(draft), new Date().toISOString());
-  return commitOrReport((owner) => locationRepository.writeLocations(owner, [updated]));
+  return writeLocation(services, updated);
 };
 
 /** Deletes softly and offers undo. Resolves to whether the location was deleted. */
-export const deleteLocation = async (
-  services: Pick<Services, 'locationRepository'>,
-  location: Location,
-): Promise<boolean> => {
+export const deleteLocation = async (services: WriteServices, location: Location): Promise<boolean> => {
   const deletingOwner = getOwner();
   const deleted = await commitOrReport((owner) =>
     services.locationRepository.markLocationDeleted(owner, location.id, new Date().toISOString()),
@@ -94,4 +114,16 @@ export const storeLocationElevation = async (
   elevationM: number,
 ): Promise<void> => {
   await commitOrReport((owner) => locationRepository.writeElevation(owner, location, elevationM));
+};
+
+const lookUpElevation = async (services: WriteServices, location: Location): Promise<void> => {
+  try {
+    await storeLocationElevation(
+      services,
+      location,
+      await services.elevation.runQuery(createElevationQuery(location)),
+    );
+  } catch (error) {
+    if (!(error instanceof TerrainUnavailableError || error instanceof TerrainCoverageError)) throw error;
+  }
 };

@@ -20,6 +20,7 @@ const storedPinSchema = z.object({
   primary: coordinatesSchema,
   placeName: z.string().nullable(),
   secondary: coordinatesSchema.nullable(),
+  subjectHeightM: z.number().catch(0),
 });
 
 /** Sets the pin and its time zone. Called on every frame of a drag. */
@@ -64,15 +65,21 @@ export const startPin = async (
   const stored = storedPinSchema.safeParse(await services.preferenceRepository.readPreference(PIN_KEY)).data;
   if (stored) {
     setPinPosition(stored.primary, stored.placeName);
-    usePinStore.setState({ secondary: stored.secondary });
+    usePinStore.setState({ secondary: stored.secondary, subjectHeightM: stored.subjectHeightM });
   } else {
     const place = getHomeLocation() ?? services.getInitialPlace();
     setPinPosition(place, place.name);
   }
   centerMapOnPin();
-  return persistPreference(services, PIN_KEY, usePinStore, ({ primary, placeName, secondary }) => ({
-    primary,
-    placeName,
-    secondary,
-  }));
+  return persistPreference(
+    services,
+    PIN_KEY,
+    usePinStore,
+    ({ primary, placeName, secondary, subjectHeightM }) => ({
+      primary,
+      placeName,
+      secondary,
+      subjectHeightM,
+    }),
+  );
 };

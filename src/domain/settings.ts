@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { SORT_ORDERS } from './locations/query-locations';
 
 export const OBSERVER_HEIGHT_LIMITS_M = { min: 0, max: 1000 };
+export const SUBJECT_HEIGHT_LIMITS_M = { min: 0, max: 9000 };
 export const OBJECT_HEIGHT_LIMITS_M = { min: 0.1, max: 9000 };
 
 export const TIMELINE_BANDS = ['golden', 'civil', 'nautical', 'astronomical'] as const;

@@ -3,15 +3,14 @@ import { useEffect, useState } from 'react';
 import type { TerrainQuery } from '@/domain/terrain/terrain';
 import { TerrainCoverageError } from '@/domain/terrain/tiles';
 import { SECOND_MS } from '@/domain/time/durations';
+import type { PendingTerrainStatus } from '@/helpers/describe-terrain-status';
 import { TerrainUnavailableError } from '@/services/elevation.service';
 import { useConnectivityStore } from '@/stores/connectivity.store';
 
 import { useServices } from './use-services';
 
-export type TerrainStatus = 'loading' | 'ready' | 'needsConnection' | 'noCoverage';
-
 export type TerrainResult<Value> =
-  { status: 'ready'; value: Value } | { status: Exclude<TerrainStatus, 'ready'>; value: null };
+  { status: 'ready'; value: Value } | { status: PendingTerrainStatus; value: null };
 
 type QueryFactory<Value> = () => TerrainQuery<Value>;
 

@@ -7,6 +7,8 @@ export interface PinState {
   /** The name of the place that the pin was sent to. Null once the pin is moved by hand. */
   placeName: string | null;
   secondary: Coordinates | null;
+  /** The height of what stands at the secondary pin. */
+  subjectHeightM: number;
   timeZoneId: string;
   /** The primary pin before its last move. */
   previous: Pick<PinState, 'primary' | 'placeName'> | null;
@@ -16,6 +18,7 @@ export const usePinStore = create<PinState>(() => ({
   primary: { lat: 0, lon: 0 },
   placeName: null,
   secondary: null,
+  subjectHeightM: 0,
   timeZoneId: 'Etc/GMT',
   previous: null,
 }));

@@ -9,7 +9,7 @@ import { getLocation, useLocationsStore } from '@/stores/locations.store';
 import { commitLocationWrite, deleteLocation } from '../locations';
 import { showToast } from '../toast';
 
-type ConflictServices = Pick<Services, 'conflictRepository' | 'locationRepository'>;
+type ConflictServices = Pick<Services, 'conflictRepository' | 'locationRepository' | 'elevation'>;
 
 export interface Conflict {
   copy: Location;

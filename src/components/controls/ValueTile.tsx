@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { ColorToken } from '@/theme/palette';
 
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Quantity } from './Quantity';
 
 interface ValueTileProps {
@@ -11,6 +12,8 @@ interface ValueTileProps {
   value: string;
   detail?: string;
   labelColor?: ColorToken;
+  /** Shown in the corner, to say what a press does. */
+  icon?: IconName;
   onPress?: () => void;
 }
 
@@ -22,6 +25,7 @@ export const ValueTile = ({
   value,
   detail,
   labelColor = 'secondary',
+  icon,
   onPress,
 }: ValueTileProps): ReactElement => {
   const content = (
@@ -30,6 +34,11 @@ export const ValueTile = ({
         {label}
       </AppText>
       <Quantity variant="value" text={value} />
+      {icon && (
+        <View className="absolute bottom-4 right-3">
+          <Icon name={icon} size={16} />
+        </View>
+      )}
       {detail ? (
         <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
           {detail}

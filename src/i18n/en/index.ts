@@ -13,3 +13,4 @@ export { about } from './about';
 export { account } from './account';
 export { companion } from './companion';
 export { sync } from './sync';
+export { terrain } from './terrain';

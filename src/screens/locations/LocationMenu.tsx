@@ -11,6 +11,7 @@ import { HandoffRows } from '@/components/locations/HandoffRows';
 import type { Location } from '@/domain/locations/location';
 import { formatCoordinates, PRECISE_COORDINATE_DIGIT_COUNT } from '@/helpers/format-angle';
 import { formatHeight } from '@/helpers/format-length';
+import { useLocationElevationLookup } from '@/hooks/use-elevation';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -23,7 +24,8 @@ interface LocationMenuProps {
 export const LocationMenu = ({ location, onClose }: LocationMenuProps): ReactElement => {
   const services = useServices();
   const units = useSettingsStore((state) => state.units);
-  const { name, notes, elevationM } = location;
+  const { name, notes } = location;
+  const elevationM = useLocationElevationLookup(location);
   return (
     <ModalSheet title={name} onClose={onClose}>
       <AppText variant="caption" color="secondary">

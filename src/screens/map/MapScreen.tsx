@@ -2,9 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Insets } from '@/domain/geodesy/map-camera';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { closeMapPanel, useMapViewStore } from '@/stores/map-view.store';
 
 import { MapControls } from './controls/MapControls';
+import { useHasPanelSheet } from './layout/map-panels';
 import { PortraitPanels } from './layout/PortraitPanels';
 import { WidePanels } from './layout/WidePanels';
 import { PlannerMap } from './PlannerMap';
@@ -14,10 +17,12 @@ export const MapScreen = (): ReactElement => {
   const [insets, setInsets] = useState<Insets | null>(null);
   const Panels = useIsWideLayout() ? WidePanels : PortraitPanels;
   useTimeShortcuts();
+  const hasPanelSheet = useHasPanelSheet();
+  useHardwareBack(useMapViewStore((state) => state.panelId) ? closeMapPanel : null);
   return (
     <View className="flex-1 overflow-hidden bg-screen web:overflow-clip">
       {insets && <PlannerMap insets={insets} />}
-      {insets && <MapControls insets={insets} />}
+      {insets && !hasPanelSheet && <MapControls insets={insets} />}
       <Panels onInsetsChange={setInsets} />
     </View>
   );

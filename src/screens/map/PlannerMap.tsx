@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { movePin } from '@/actions/pin';
+import { setSecondaryPin } from '@/actions/secondary-pin';
 import { BaseMap } from '@/components/map/BaseMap';
 import { PrimaryPin } from '@/components/map/PrimaryPin';
 import type { Insets } from '@/domain/geodesy/map-camera';
@@ -8,11 +9,15 @@ import type { Coordinates } from '@/domain/types';
 import { useMapType } from '@/hooks/use-map-type';
 import { useServices } from '@/hooks/use-services';
 import { mainCameraStore } from '@/stores/camera.store';
+import { useMapViewStore } from '@/stores/map-view.store';
 
+import { useHasPanelSheet } from './layout/map-panels';
+import { SubjectOverlay } from './line-of-sight/SubjectOverlay';
 import { MyPositionDot } from './overlays/MyPositionDot';
 import { OfflineRegionOutlines } from './overlays/OfflineRegionOutlines';
 import { PlanOverlays } from './overlays/PlanOverlays';
 import { SavedLocationMarkers } from './saved-locations/SavedLocationMarkers';
+import { SunlightOverlay } from './sunlight/SunlightOverlay';
 
 interface PlannerMapProps {
   insets: Insets;
@@ -22,6 +27,8 @@ interface PlannerMapProps {
 export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps): ReactElement {
   const { device } = useServices();
   const mapType = useMapType();
+  const hasPanelSheet = useHasPanelSheet();
+  const isPlacingSubject = useMapViewStore((state) => state.panelId === 'lineOfSight');
   const dropPin = (coordinates: Coordinates): void => {
     device.playSelectionHaptic();
     movePin(coordinates);
@@ -33,12 +40,15 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       showsStatus={false}
       cameraStore={mainCameraStore}
       insets={insets}
+      onPress={isPlacingSubject ? setSecondaryPin : undefined}
       onLongPress={dropPin}
     >
       {mapType === 'offline' && <OfflineRegionOutlines />}
       <MyPositionDot />
-      <PlanOverlays />
+      <SunlightOverlay />
+      {!hasPanelSheet && <PlanOverlays />}
       <SavedLocationMarkers />
+      <SubjectOverlay />
       <PrimaryPin />
     </BaseMap>
   );

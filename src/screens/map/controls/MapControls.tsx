@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { MapStatus } from '@/components/map/MapStatus';
 import type { Insets } from '@/domain/geodesy/map-camera';
 
+import { LineOfSightButton } from '../line-of-sight/LineOfSightButton';
+import { SunlightLegend } from '../sunlight/SunlightLegend';
 import { CompassButton } from './CompassButton';
 import { ControlGroup } from './ControlGroup';
 import { MapHints } from './MapHints';
@@ -24,6 +26,7 @@ interface MapControlsProps {
 export const MapControls = ({ insets }: MapControlsProps): ReactElement => (
   <View pointerEvents="box-none" className="absolute" style={insets}>
     <ControlGroup id="chips" className="bottom-14 left-3 items-start">
+      <SunlightLegend />
       <ShadowChip />
     </ControlGroup>
     <ControlGroup id="pin" className={`left-3 ${PILL_CLASSES}`}>
@@ -31,6 +34,7 @@ export const MapControls = ({ insets }: MapControlsProps): ReactElement => (
     </ControlGroup>
     <ControlGroup id="tools" className={`right-3 ${PILL_CLASSES}`}>
       <MapTypeButton />
+      <LineOfSightButton />
       <SharePlanButton />
     </ControlGroup>
     <ControlGroup id="status" className="inset-x-16 top-2 max-w-md gap-1">

@@ -8,6 +8,7 @@ import { ModalSheet } from '@/components/layout/ModalSheet';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 
+import { SunlightRow } from '../sunlight/SunlightRow';
 import { MapTypeGrid } from './MapTypeGrid';
 
 interface MapTypeSheetProps {
@@ -26,6 +27,7 @@ export const MapTypeSheet = ({ onClose }: MapTypeSheetProps): ReactElement => {
     <ModalSheet title={t('mapTypes.title')} onClose={onClose}>
       <MapTypeGrid />
       <ListCard>
+        <SunlightRow />
         {offlinePacks && (
           <ListRow
             leading={<Icon name="download-outline" />}

@@ -15,6 +15,7 @@ import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
 
+import { HillClearanceCard } from '../hill-clearance/HillClearanceCard';
 import { BodyEventTiles } from './BodyEventTiles';
 import { PositionRow } from './PositionRow';
 
@@ -72,6 +73,7 @@ export const MoonDetails = (): ReactElement => (
   <>
     <PhaseCard />
     <BodyEventTiles body="moon" />
+    <HillClearanceCard body="moon" />
     <ListCard>
       <PositionRow body="moon" />
       <CrescentRow />

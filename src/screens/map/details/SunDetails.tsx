@@ -12,6 +12,7 @@ import { useDayPlan } from '@/hooks/use-day-plan';
 import { t } from '@/i18n';
 import { BAND_DOT_COLORS } from '@/theme/astronomy-colors';
 
+import { HillClearanceCard } from '../hill-clearance/HillClearanceCard';
 import { BodyEventTiles } from './BodyEventTiles';
 import { PeriodRow } from './PeriodRow';
 import { PositionRow } from './PositionRow';
@@ -35,6 +36,7 @@ export const SunDetails = (): ReactElement => {
   return (
     <>
       <BodyEventTiles body="sun" />
+      <HillClearanceCard body="sun" />
       {DAY_PARTS.map((dayPart) => {
         const rows = periods.filter(({ period }) => getDayPart(period, plan) === dayPart);
         if (rows.length === 0) return null;

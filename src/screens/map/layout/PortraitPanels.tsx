@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useElementSize } from '@/hooks/use-element-size';
+import { useMapViewStore } from '@/stores/map-view.store';
 
 import { TopBar } from '../top-bar/TopBar';
+import { MAP_PANELS } from './map-panels';
 import type { PanelsProps } from './panels-props';
+import { PanelSheet } from './PanelSheet';
 import { TimelineSheet } from './TimelineSheet';
 
 const SHEET_GAP = 8;
@@ -13,7 +16,11 @@ const SHEET_GAP = 8;
 export const PortraitPanels = ({ onInsetsChange }: PanelsProps): ReactElement => {
   const safeArea = useSafeAreaInsets();
   const [{ height: top }, handleTopBarLayout] = useElementSize({ width: 0, height: safeArea.top + 112 });
-  const [bottom, setBottom] = useState(196);
+  const [timelineHeight, setTimelineHeight] = useState(196);
+  const [panelHeight, setPanelHeight] = useState(380);
+  const panelId = useMapViewStore((state) => state.panelId);
+  const Panel = panelId ? MAP_PANELS[panelId] : null;
+  const bottom = Panel ? panelHeight : timelineHeight;
 
   useEffect(() => onInsetsChange({ top, right: 0, bottom, left: 0 }), [onInsetsChange, top, bottom]);
 
@@ -27,11 +34,17 @@ export const PortraitPanels = ({ onInsetsChange }: PanelsProps): ReactElement =>
       >
         <TopBar />
       </View>
-      <TimelineSheet
-        topInset={top + SHEET_GAP}
-        collapsedHeight={bottom}
-        onCollapsedHeightChange={setBottom}
-      />
+      {Panel ? (
+        <PanelSheet onHeightChange={setPanelHeight}>
+          <Panel />
+        </PanelSheet>
+      ) : (
+        <TimelineSheet
+          topInset={top + SHEET_GAP}
+          collapsedHeight={timelineHeight}
+          onCollapsedHeightChange={setTimelineHeight}
+        />
+      )}
     </>
   );
 };

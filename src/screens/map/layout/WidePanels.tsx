@@ -4,19 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { clamp } from '@/domain/math/numbers';
 import { useElementSize } from '@/hooks/use-element-size';
+import { useMapViewStore } from '@/stores/map-view.store';
 
 import { Details } from '../details/Details';
 import { Timeline } from '../timeline/Timeline';
 import { TopBar } from '../top-bar/TopBar';
+import { MAP_PANELS } from './map-panels';
 import type { PanelsProps } from './panels-props';
 
 const MARGIN = 10;
 
-/** The top bar and Details in a column on the left, and the timeline along the bottom of the map. */
+/** The top bar and Details, or a panel, in a column on the left, and the timeline along the bottom of the map. */
 export const WidePanels = ({ onInsetsChange }: PanelsProps): ReactElement => {
   const { top, right, bottom: safeBottom } = useSafeAreaInsets();
   const left = MARGIN + clamp(useWindowDimensions().width * 0.38, 270, 390);
   const [{ height: timelineHeight }, handleTimelineLayout] = useElementSize({ width: 0, height: 142 });
+  const panelId = useMapViewStore((state) => state.panelId);
+  const Panel = panelId ? MAP_PANELS[panelId] : Details;
   const bottomMargin = Math.max(MARGIN, safeBottom);
   const bottom = timelineHeight + bottomMargin;
 
@@ -32,7 +36,7 @@ export const WidePanels = ({ onInsetsChange }: PanelsProps): ReactElement => {
         <TopBar />
         <View className="shrink overflow-hidden rounded-2xl border border-raised bg-screen/95">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-2.5">
-            <Details />
+            <Panel />
           </ScrollView>
         </View>
       </View>

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/controls/Chip';
+import { containsTime } from '@/domain/time/time-range';
+import { describeTerrainStatus } from '@/helpers/describe-terrain-status';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useHillClearance } from '@/hooks/use-hill-clearance';
+import { t } from '@/i18n';
+import { useSunlightStore } from '@/stores/sunlight.store';
+import { useTimeStore } from '@/stores/time.store';
+
+const PinSunlightChip = (): ReactElement | null => {
+  const { formatTime } = useFormatter();
+  const clearance = useHillClearance('sun').value;
+  const isLit = useTimeStore(({ selectedTimeMs }) =>
+    clearance?.visiblePeriods.some((period) => containsTime(period, selectedTimeMs)),
+  );
+  const next = useTimeStore(({ selectedTimeMs }) =>
+    clearance?.crossings.find(({ timeMs }) => timeMs > selectedTimeMs),
+  );
+  if (!clearance) return null;
+  const state = isLit ? 'pinLit' : 'pinShaded';
+  const label = next
+    ? t(`terrain.sunlight.${state}Until`, { time: formatTime(next.timeMs) })
+    : t(`terrain.sunlight.${state}`);
+  return <Chip variant="floating" icon="map-marker" label={label} />;
+};
+
+export const SunlightLegend = (): ReactElement | null => {
+  const isEnabled = useSunlightStore((state) => state.isEnabled);
+  const status = useSunlightStore((state) => state.status);
+  if (!isEnabled) return null;
+
+  const renderKey = (): ReactElement => {
+    if (status === 'ready') {
+      return (
+        <View className="flex-row gap-1">
+          <Chip variant="floating" dotColor="sun" label={t('terrain.sunlight.lit')} />
+          <Chip variant="floating" dotColor="bandCivil" label={t('terrain.sunlight.shaded')} />
+        </View>
+      );
+    }
+    const label =
+      status === 'zoomIn' || status === 'failed'
+        ? t(`terrain.sunlight.${status}`)
+        : describeTerrainStatus(status);
+    return <Chip variant="floating" icon="sun-angle-outline" label={label} />;
+  };
+
+  return (
+    <View pointerEvents="none" className="items-start gap-1 pb-2">
+      <PinSunlightChip />
+      {renderKey()}
+    </View>
+  );
+};
