@@ -51,6 +51,12 @@ jest.mock('@exodus/bytes/encoding.js', () => {
   return encoding;
 });
 
+// The Android picker requires its native modules at import.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+
 // require.context is a Metro feature.
 jest.mock('@/route-context', () => ({
   routeContext: jest
