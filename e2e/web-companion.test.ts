@@ -48,7 +48,7 @@ const signIn = async (page) => {
 };
 
 const saveName = async (page, name) => {
-  await page.getByLabel('Name', { exact: true }).fill(name);
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
   await press(page, 'Save');
   await page.getByRole('button', { name: `More for ${name}` }).waitFor();
 };

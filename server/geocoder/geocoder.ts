@@ -13,6 +13,11 @@ const MATCH_TIER_SCORE = 1e10;
 /** Places of one name that are closer than this are one place, listed by two sources. */
 const DUPLICATE_DISTANCE_DEG = 0.05;
 
+const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** Every typed search starts with one of these, and they have the most entries, so they are ranked at start-up. */
+const SHORT_PREFIXES = LETTERS.flatMap((first) => [first, ...LETTERS.map((second) => first + second)]);
+
 export interface Geocoder {
   searchPlaces: (query: string) => PlaceResult[];
 }
@@ -68,6 +73,8 @@ export const createGeocoder = (places: Place[], regionNames: Record<string, stri
       name,
     );
 
+  const placesByShortPrefix = new Map(SHORT_PREFIXES.map((prefix) => [prefix, findPlaces([prefix])]));
+
   const toResult = (place: Place): PlaceResult => {
     const { region, country } = getArea(place);
     return { name: place.name, region, country, lat: place.lat, lon: place.lon };
@@ -76,7 +83,7 @@ export const createGeocoder = (places: Place[], regionNames: Record<string, stri
   return {
     searchPlaces: (query) => {
       for (const reading of listReadings(query)) {
-        const matches = findPlaces(reading);
+        const matches = placesByShortPrefix.get(reading.join()) ?? findPlaces(reading);
         if (matches.length > 0) return matches.map(toResult);
       }
       return [];
