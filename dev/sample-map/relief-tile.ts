@@ -61,10 +61,7 @@ const computeContourCoverage = (elevationM: number, metersPerPixel: number, inte
   return Math.max(0, level % 5 === 0 ? 1.2 - distancePx : 0.7 * (1 - distancePx));
 };
 
-const getContourIntervalM = (zoom: number): number => {
-  if (zoom >= 15) return 20;
-  return zoom === 14 ? 40 : 100 * 2 ** Math.max(0, 12 - zoom);
-};
+const getContourIntervalM = (zoom: number): number => (zoom >= 14 ? 20 : 40 * 2 ** (13 - zoom));
 
 /** Renders RGBA pixels of tinted, shaded relief with contours, which fade out at the grid's edges. */
 export const renderReliefTile = (

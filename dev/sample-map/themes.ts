@@ -58,7 +58,7 @@ export const SAMPLE_THEMES: Record<BaseStyleId, SampleTheme> = {
       [160, 156, 150],
       [208, 210, 214],
     ],
-    shadeStrength: 0.72,
+    shadeStrength: 0.82,
     contourColor: [20, 24, 18],
     contourOpacity: 0.24,
     land: '#48553f',

@@ -22,6 +22,11 @@ export const CREDITS: Credit[] = [
     source: 'World Magnetic Model 2025 by NOAA NCEI and the British Geological Survey',
     license: 'Public domain',
   },
+  {
+    subject: 'Terrain elevation',
+    source: 'Mapbox Terrain-RGB, © Mapbox',
+    license: 'Mapbox terms of service',
+  },
   { subject: 'Place names', source: 'GeoNames', license: 'CC BY 4.0' },
   { subject: 'World outline', source: 'Natural Earth', license: 'Public domain' },
   { subject: 'Moon photograph', source: 'Clementine mosaic by NASA and USGS', license: 'Public domain' },

@@ -32,6 +32,19 @@ const limitConcurrency = (loadTile: TileLoader): TileLoader => {
   };
 };
 
+const abortRejections = new WeakMap<AbortSignal, Promise<never>>();
+
+/** All tiles of a query share one signal, which gets a single listener. */
+const rejectOnAbort = (abortSignal: AbortSignal): Promise<never> => {
+  const rejection =
+    abortRejections.get(abortSignal) ??
+    new Promise<never>((_resolve, reject) =>
+      abortSignal.addEventListener('abort', () => reject(new JobAbortedError())),
+    );
+  abortRejections.set(abortSignal, rejection);
+  return rejection;
+};
+
 /** Caches tiles but not failures. Callers share a request, which is cancelled when the last of them aborts. */
 export const createTileCache = (loadTile: TileLoader): TileLoader => {
   const loadInTurn = limitConcurrency(loadTile);
@@ -58,10 +71,7 @@ export const createTileCache = (loadTile: TileLoader): TileLoader => {
     const request = requests.get(key) ?? startRequest(key, address);
     request.callerCount++;
     try {
-      return await new Promise<ElevationTile>((resolve, reject) => {
-        abortSignal.addEventListener('abort', () => reject(new JobAbortedError()));
-        request.result.then(resolve, reject);
-      });
+      return await Promise.race([request.result, rejectOnAbort(abortSignal)]);
     } finally {
       if (--request.callerCount === 0) {
         requests.delete(key);

@@ -1,3 +1,4 @@
+import { measureGeodesic } from '@/domain/geodesy/geodesic';
 import { fromMercator } from '@/domain/geodesy/web-mercator';
 import { runToCompletion } from '@/domain/jobs/job';
 import { createTerrain } from '@/domain/terrain/terrain';
@@ -23,3 +24,10 @@ export const runQueryOnTiles = (query, getTile) =>
 
 export const runQueryOnSurface = (query, getElevationM) =>
   runQueryOnTiles(query, (address) => createTile(getElevationM, address));
+
+/** A surface given in meters east and north of `origin`. It is accurate to 0.1% within a few kilometers. */
+export const createLocalSurface = (origin, getElevationM) => {
+  const eastScale = measureGeodesic(origin, { ...origin, lon: origin.lon + 0.01 }).distanceM * 100;
+  const northScale = measureGeodesic(origin, { ...origin, lat: origin.lat + 0.01 }).distanceM * 100;
+  return (lat, lon) => getElevationM((lon - origin.lon) * eastScale, (lat - origin.lat) * northScale);
+};

@@ -48,8 +48,8 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Map type/);
       await pressSwitch(page, 'Sunlight');
       await pressButton(page, 'Close');
-      await page.getByText('In sunlight', { exact: true }).waitFor();
-      await page.getByText(/^Pin in/).waitFor();
+      await page.getByText('In sunlight', { exact: true }).first().waitFor();
+      await page.getByText(/^Pin in/).first().waitFor();
     },
   },
 ];

@@ -5,8 +5,9 @@ const BASE_ELEVATION_M = -10_000;
 const STEPS_PER_METER = 10;
 
 export const decodeTerrainRgb = (rgbaPixels: ArrayLike<number>): Float32Array => {
-  const elevationsM = new Float32Array(rgbaPixels.length / 4);
-  for (let index = 0, offset = 0; index < elevationsM.length; index++, offset += 4) {
+  const pixelCount = rgbaPixels.length / 4;
+  const elevationsM = new Float32Array(pixelCount);
+  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
     const stepCount = (rgbaPixels[offset]! << 16) | (rgbaPixels[offset + 1]! << 8) | rgbaPixels[offset + 2]!;
     elevationsM[index] = BASE_ELEVATION_M + stepCount / STEPS_PER_METER;
   }
