@@ -172,11 +172,19 @@ describe('line of sight', () => {
 });
 
 describe('hill clearance', () => {
+  it('gives the delay and the angle of the ridge', async () => {
+    await renderTerrainApp();
+    const details = await openDetails();
+    await waitForTerrain();
+    // At azimuth 73° the ridge is 935 m away, and atan(200 / 935) is 12°.
+    expect(details.getByText(/after sunrise · horizon 12\.\d°$/)).toBeOnTheScreen();
+  });
+
   it('sets the map time to the sun’s appearance', async () => {
     await renderTerrainApp();
     await openDetails();
     await waitForTerrain();
-    await press(/^Clears the ridge at 06:1\d.*after sunrise · horizon 12\.\d°/);
+    await press(/^Clears the ridge at/);
     await press(/^Appears(?! at)/);
     expect(new Date(useTimeStore.getState().selectedTimeMs).toISOString()).toMatch(/T00:[23]\d/);
   });

@@ -48,8 +48,8 @@ export const scenes: Scene[] = [
       await pressButton(page, /^Map type/);
       await pressSwitch(page, 'Sunlight');
       await pressButton(page, 'Close');
-      await page.getByText('In sunlight', { exact: true }).first().waitFor();
-      await page.getByText(/^Pin in/).first().waitFor();
+      await page.getByText('In sunlight', { exact: true }).last().waitFor();
+      await page.getByText(/^Pin in/).last().waitFor();
     },
   },
 ];
