@@ -12,7 +12,8 @@ export interface GridWindow {
   cellsPerPixel: number;
 }
 
-// tsx reads an imported binding through a getter, which is several times slower in a per-pixel loop.
+// tsx reads imports, and Jest reads globals, through getters that are several times slower in a per-pixel loop.
+const { floor, max, min } = Math;
 const COLUMN_COUNT = GRID_WIDTH;
 const ROW_COUNT = GRID_HEIGHT;
 
@@ -33,14 +34,14 @@ export const getGridWindow = ({ z, x, y }: TileAddress, sizePx: number): GridWin
 
 /** Interpolates bilinearly. A position outside the grid takes the value of the nearest edge. */
 export const sampleGrid = (grid: Float32Array, column: number, row: number): number => {
-  const x = Math.min(Math.max(column, 0), COLUMN_COUNT - 1.001);
-  const y = Math.min(Math.max(row, 0), ROW_COUNT - 1.001);
-  const index = Math.floor(y) * COLUMN_COUNT + Math.floor(x);
-  const fractionX = x - Math.floor(x);
+  const x = min(max(column, 0), COLUMN_COUNT - 1.001);
+  const y = min(max(row, 0), ROW_COUNT - 1.001);
+  const index = floor(y) * COLUMN_COUNT + floor(x);
+  const fractionX = x - floor(x);
   const north = grid[index]! + (grid[index + 1]! - grid[index]!) * fractionX;
   const south =
     grid[index + COLUMN_COUNT]! + (grid[index + COLUMN_COUNT + 1]! - grid[index + COLUMN_COUNT]!) * fractionX;
-  return north + (south - north) * (y - Math.floor(y));
+  return north + (south - north) * (y - floor(y));
 };
 
 /** Returns a tile's elevations: the Langtang grid where it has data, and flat ground elsewhere. */
@@ -52,7 +53,7 @@ export const sampleElevationTile = (
   const { firstColumn, firstRow, cellsPerPixel } = getGridWindow(address, sizePx);
   return new Float32Array(sizePx * sizePx).map((_, index) => {
     const column = firstColumn + (index % sizePx) * cellsPerPixel;
-    const row = firstRow + Math.floor(index / sizePx) * cellsPerPixel;
+    const row = firstRow + floor(index / sizePx) * cellsPerPixel;
     const isInside = column >= -0.5 && column < COLUMN_COUNT && row >= -0.5 && row < ROW_COUNT;
     return isInside ? sampleGrid(grid, column, row) : FLAT_GROUND_ELEVATION_M;
   });

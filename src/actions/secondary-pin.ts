@@ -14,7 +14,8 @@ import { usePinStore } from '@/stores/pin.store';
 import { movePin } from './pin';
 import { showToast } from './toast';
 
-const INITIAL_OFFSET_PX = 130;
+/** A fraction of the map's clear width, which keeps a new pin out from under the tool column. */
+const INITIAL_OFFSET_FRACTION = 0.27;
 /** The room that a pin's drawing takes around its tip. */
 const PIN_EXTENT_PX = { side: 16, above: 44, below: 8 };
 
@@ -27,14 +28,10 @@ export const setSubjectHeight = (subjectHeightM: number): void => usePinStore.se
 export const openLineOfSight = (): void => {
   const { primary, secondary } = usePinStore.getState();
   if (!secondary) {
-    const { zoom, bearingDeg } = mainCameraStore.getState().camera;
-    setSecondaryPin(
-      computeDestination(
-        primary,
-        bearingDeg + 90,
-        INITIAL_OFFSET_PX * computeMetersPerPixel(primary.lat, zoom),
-      ),
-    );
+    const { camera, viewport } = mainCameraStore.getState();
+    const offsetPx = INITIAL_OFFSET_FRACTION * getClearArea(viewport).width;
+    const distanceM = offsetPx * computeMetersPerPixel(primary.lat, camera.zoom);
+    setSecondaryPin(computeDestination(primary, camera.bearingDeg + 90, distanceM));
   }
   showMapPanel('lineOfSight');
 };

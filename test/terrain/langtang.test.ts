@@ -13,6 +13,9 @@ import { readLangtangGrid, sampleElevationTile, sampleGrid } from '../../dev/sam
 import { GRID_HEIGHT, GRID_WIDTH, LANGTANG_TILES } from '../../dev/sample-map/sample-data';
 import { runQueryOnTiles } from '../support/terrain';
 
+// Each read of a global goes through Jest's sandbox, which is slow in the march.
+const { Math } = globalThis;
+
 const EFFECTIVE_RADIUS_M = 6_378_000 / 0.87;
 const MARCH_STEP_M = 5;
 /** Reaches the horizon over the flat ground west of the grid. */
@@ -35,10 +38,11 @@ const marchHorizonDeg = (point, heightM, azimuthDeg) => {
   const row = (y * 2 ** 13 - LANGTANG_TILES.y) * 256 - 0.5;
   const cellSizeM = (40_075_017 * Math.cos(point.lat * RADIANS)) / 2 ** 21;
   const eyeM = sampleGrid(grid, column, row) + heightM;
+  const [eastward, northward] = [Math.sin(azimuthDeg * RADIANS), Math.cos(azimuthDeg * RADIANS)];
   let maxSlope = -Infinity;
   for (let distanceM = 50; distanceM < MARCH_LENGTH_M; distanceM += MARCH_STEP_M) {
-    const sampleColumn = column + (Math.sin(azimuthDeg * RADIANS) * distanceM) / cellSizeM;
-    const sampleRow = row - (Math.cos(azimuthDeg * RADIANS) * distanceM) / cellSizeM;
+    const sampleColumn = column + (eastward * distanceM) / cellSizeM;
+    const sampleRow = row - (northward * distanceM) / cellSizeM;
     const isInside =
       sampleColumn >= 0 && sampleColumn < GRID_WIDTH && sampleRow >= 0 && sampleRow < GRID_HEIGHT;
     if (!isInside && maxSlope > 0) break;

@@ -11,7 +11,7 @@ export const terrain = {
     hint: 'Drag the grey pin, or tap the map, to mark your subject.',
     clear: 'Clear view',
     blocked: 'Blocked at %{distance}',
-    intrusion: 'Ground %{height} above the line',
+    intrusion: '%{height} above the line',
     distance: 'Distance',
     bearing: 'Bearing',
     elevationAngle: 'Elevation angle',

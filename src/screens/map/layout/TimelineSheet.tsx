@@ -57,6 +57,9 @@ export const TimelineSheet = ({
       animatedIndex={animatedIndex}
       animateOnMount={false}
       enableDynamicSizing={false}
+      // Over-drag pads the content beyond its clipped box, which a browser then scrolls under the top edge.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       activeOffsetY={[-10, 10]}
       handleComponent={null}
       backgroundComponent={({ style }) => (
