@@ -28,7 +28,7 @@ export const CREDITS: Credit[] = [
     license: 'Mapbox terms of service',
   },
   { subject: 'Place names', source: 'GeoNames', license: 'CC BY 4.0' },
-  { subject: 'World outline', source: 'Natural Earth', license: 'Public domain' },
+  { subject: 'World outline and natural feature names', source: 'Natural Earth', license: 'Public domain' },
   { subject: 'Moon photograph', source: 'Clementine mosaic by NASA and USGS', license: 'Public domain' },
   { subject: 'Typeface', source: 'Inter by Rasmus Andersson', license: 'SIL OFL 1.1' },
   { subject: 'Icons', source: 'Material Design Icons by Pictogrammers', license: 'Apache 2.0' },
