@@ -21,6 +21,8 @@ const UNTRANSPILED_PACKAGES = [
 
 const commonOptions = {
   moduleNameMapper,
+  // A global lookup through Jest's sandbox is slow, and the astronomy code makes millions.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/scripts/assets/node_modules', '<rootDir>/dist', '<rootDir>/dev/dist'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
 };
