@@ -2,9 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { FastifyInstance } from 'fastify';
 
+import { HOUR_MS } from '@/domain/time/durations';
+
 import { DEFAULT_RATE_LIMITS } from '../server/config';
 import { createServer } from '../server/create-server';
 import { loadGeocoder } from '../server/geocoder/load-geocoder';
+import { generateSampleRun } from './forecast/sample-clouds';
+import { createSandboxEntitlement } from './forecast/sandbox-entitlement';
 import { sampleMapPlugin } from './sample-map/sample-map.plugin';
 import { createInMemoryRepositories } from './server/in-memory-repositories';
 import { createTerminalMailer } from './server/terminal-mailer';
@@ -12,9 +16,16 @@ import { createTerminalMailer } from './server/terminal-mailer';
 /** The real server, with its accounts in memory and its mail in the terminal. */
 export const createStandInServer = async (): Promise<FastifyInstance> => {
   const mailer = createTerminalMailer();
+  const sandbox = createSandboxEntitlement();
+  const repositories = createInMemoryRepositories();
+  const refreshClouds = (): void => void repositories.forecasts.replaceRun(generateSampleRun(Date.now()));
+  refreshClouds();
+  setInterval(refreshClouds, 6 * HOUR_MS).unref();
+
   const server = await createServer(
     {
-      repositories: createInMemoryRepositories(),
+      repositories,
+      findSubscription: sandbox.findSubscription,
       mailer,
       geocoder: await loadGeocoder(),
       getNowMs: Date.now,
@@ -27,6 +38,7 @@ export const createStandInServer = async (): Promise<FastifyInstance> => {
     },
   );
   mailer.registerRoutes(server);
+  sandbox.registerRoutes(server);
   await server.register(sampleMapPlugin);
   return server;
 };

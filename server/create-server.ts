@@ -5,6 +5,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 
 import { registerAuthRoutes } from './auth/auth.routes';
 import { scheduleCleanup } from './auth/cleanup';
+import { registerForecastRoutes } from './forecast/forecast.routes';
 import { registerGeocodeRoutes } from './geocoder/geocode.routes';
 import { handleError, MAX_BODY_BYTES } from './http/errors';
 import { registerHealthRoutes } from './http/health.routes';
@@ -23,6 +24,7 @@ const API_ROUTES: RegisterRoutes[] = [
   registerAuthRoutes,
   registerLocationRoutes,
   registerGeocodeRoutes,
+  registerForecastRoutes,
 ];
 
 export const createServer = async (

@@ -1,13 +1,21 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { Subscription } from '@/domain/forecast/protocol';
+
 import type { Geocoder } from './geocoder/geocoder';
 import type { LogOptions } from './http/logging';
 import type { Mailer } from './mail/mailer';
 import type { Repositories } from './repositories/repositories';
+
+/** Decides who may read the forecast. Nothing that a client sends about its own status is read. */
+export type FindSubscription = (request: FastifyRequest) => Promise<Subscription>;
 
 /** Every boundary of the server. An entry point supplies real adapters or stand-ins. */
 export interface ServerDependencies {
   repositories: Repositories;
   mailer: Mailer;
   geocoder: Geocoder;
+  findSubscription: FindSubscription;
   getNowMs: () => number;
 }
 

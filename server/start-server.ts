@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { ServerConfig } from './config';
 import { createServer } from './create-server';
+import { createAccountEntitlement } from './forecast/entitlement';
 import { loadGeocoder } from './geocoder/load-geocoder';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import { connectDatabase } from './postgres/database';
@@ -17,9 +18,11 @@ export const startServer = async (config: ServerConfig): Promise<FastifyInstance
   const database = connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, (error) =>
     server.log.warn({ err: error }, 'Database connection lost'),
   );
+  const repositories = createPostgresRepositories(database);
   const server = await createServer(
     {
-      repositories: createPostgresRepositories(database),
+      repositories,
+      findSubscription: createAccountEntitlement(repositories, Date.now),
       mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       geocoder: await loadGeocoder(config.GEONAMES_FILE),
       getNowMs: Date.now,

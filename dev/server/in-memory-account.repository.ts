@@ -4,6 +4,7 @@ import type { RemoteLocation } from '@/domain/sync/protocol';
 
 import type { AccountRepository } from '../../server/repositories/account.repository';
 import type { MutationOutcome } from '../../server/repositories/location.repository';
+import type { SubscriptionRecord } from '../../server/repositories/subscription.repository';
 
 /** An account holds its own rows, so deleting it deletes them. */
 export interface InMemoryAccount {
@@ -12,6 +13,7 @@ export interface InMemoryAccount {
   revision: number;
   locations: Map<string, RemoteLocation>;
   mutations: Map<string, MutationOutcome>;
+  subscription?: SubscriptionRecord;
 }
 
 export type InMemoryAccounts = Map<string, InMemoryAccount>;

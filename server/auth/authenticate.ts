@@ -16,7 +16,7 @@ export const readTokenHash = (request: FastifyRequest): string => {
 
 /** Returns the id of the account that the bearer token belongs to, or throws a 401 error. */
 export const authenticateRequest = async (
-  { repositories, getNowMs }: ServerDependencies,
+  { repositories, getNowMs }: Pick<ServerDependencies, 'repositories' | 'getNowMs'>,
   request: FastifyRequest,
 ): Promise<string> => {
   const accountId = await repositories.accounts.findAccountId(readTokenHash(request), getNowMs());

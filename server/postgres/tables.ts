@@ -1,5 +1,7 @@
 import type { Generated, JSONColumnType } from 'kysely';
 
+import type { CloudGrid } from '@/domain/forecast/cloud-run';
+
 import type { SignInState } from '../repositories/sign-in.repository';
 
 export interface LocationRow {
@@ -23,6 +25,14 @@ export interface Tables {
   accounts: { id: Generated<string>; email: string; revision: Generated<number> };
   sessions: { token_hash: string; account_id: string; expires_at: Date };
   sign_ins: { email_hash: string; state: JSONColumnType<SignInState>; updated_at: Date };
+  subscriptions: { account_id: string; product_id: string; expires_at: Date | null };
+  forecast_runs: {
+    id: Generated<string>;
+    issued_at: Date;
+    is_sample: boolean;
+    grid: JSONColumnType<CloudGrid>;
+  };
+  forecast_steps: { run_id: string; valid_at: Date; percents: Uint8Array };
   locations: LocationRow;
   mutations: {
     account_id: string;

@@ -28,8 +28,9 @@ export const CREDITS: Credit[] = [
     license: 'Mapbox terms of service',
   },
   { subject: 'Place names', source: 'GeoNames', license: 'CC BY 4.0' },
-  { subject: 'World outline and natural feature names', source: 'Natural Earth', license: 'Public domain' },
+  { subject: 'Outlines and natural feature names', source: 'Natural Earth', license: 'Public domain' },
   { subject: 'Moon photograph', source: 'Clementine mosaic by NASA and USGS', license: 'Public domain' },
+  { subject: 'Cloud forecast', source: 'Global Forecast System by NOAA', license: 'Public domain' },
   { subject: 'Typeface', source: 'Inter by Rasmus Andersson', license: 'SIL OFL 1.1' },
   { subject: 'Icons', source: 'Material Design Icons by Pictogrammers', license: 'Apache 2.0' },
 ];

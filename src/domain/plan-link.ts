@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { coordinatesSchema } from './geodesy/coordinates';
+import { coordinateParametersSchema } from './geodesy/coordinates';
 import type { Coordinates } from './types';
 
 /** A pin and a time, as a link carries them. */
@@ -11,11 +11,7 @@ export interface PlanLink extends Coordinates {
 
 const MAX_NAME_LENGTH = 80;
 
-const numberParameter = z.string().trim().min(1).transform(Number);
-
-const parametersSchema = z.object({
-  lat: numberParameter.pipe(coordinatesSchema.shape.lat),
-  lon: numberParameter.pipe(coordinatesSchema.shape.lon),
+const parametersSchema = coordinateParametersSchema.extend({
   time: z.iso.datetime({ offset: true }).optional(),
   name: z.string().optional(),
 });
