@@ -2,9 +2,12 @@ import { readAppConfig } from '@/services/app-config';
 import { createServices } from '@/services/create-services';
 import { createElevationService } from '@/services/elevation.service';
 import { decodePng } from '@/services/png-codec';
+import { createServerClient } from '@/services/server-client';
 import type { Services } from '@/services/services';
 import { createTerrainTileLoader } from '@/services/terrain-tile-loader';
 
+import { createFakeBillingService } from './forecast/fake-billing.service';
+import { chooseSandboxOutcome } from './forecast/SandboxPaymentSheet';
 import { createSampleMapService } from './sample-map/sample-map.service';
 import { createSimulatedCompass } from './simulated-compass';
 import { createSimulatedOfflinePacks } from './simulated-offline-packs';
@@ -19,6 +22,11 @@ export const createDevServices = (): Services => {
   const services = createServices(config);
   return {
     ...services,
+    billing: createFakeBillingService({
+      chooseOutcome: chooseSandboxOutcome,
+      notifyServer: (body) =>
+        createServerClient(standInUrl).send({ method: 'PUT', path: '/sandbox/subscription', body }),
+    }),
     compass: services.compass ?? createSimulatedCompass(),
     offlinePacks: services.offlinePacks ?? createSimulatedOfflinePacks(),
     elevation: config.mapboxToken

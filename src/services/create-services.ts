@@ -4,8 +4,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { findLargestTown } from '@/domain/places/nearest-town';
 import type { Town } from '@/domain/places/town-table';
 import { createStorage } from '@/storage/storage';
+import { useAccountStore } from '@/stores/account.store';
 
 import type { AppConfig } from './app-config';
+import { createServerBillingService } from './billing.service';
 import { createCompassService } from './compass.adapter';
 import { createConnectivityService } from './connectivity.service';
 import { createDeviceService } from './device.service';
@@ -29,8 +31,10 @@ const GREENWICH: Town = { name: 'Greenwich', lat: 51.4779, lon: -0.0015 };
 export const createServices = (config: AppConfig): Services => {
   const device = createDeviceService();
   const storage = createStorage(() => openDatabaseAsync('ridgelight.db'));
+  const server = config.serverUrl ? createServerClient(config.serverUrl) : null;
   return {
     ...storage,
+    billing: createServerBillingService(server, () => useAccountStore.getState().token),
     compass: createCompassService(),
     connectivity: createConnectivityService(),
     createUuid: randomUUID,
@@ -48,6 +52,6 @@ export const createServices = (config: AppConfig): Services => {
     overlayImages: { createUri: createPngUri, releaseUri: releasePngUri },
     position: createPositionService(),
     secretStorage: createSecretStorage(),
-    server: config.serverUrl ? createServerClient(config.serverUrl) : null,
+    server,
   };
 };

@@ -1,6 +1,7 @@
 import type { Town } from '@/domain/places/town-table';
 import type { Storage } from '@/storage/storage';
 
+import type { BillingService } from './billing.service';
 import type { CompassService } from './compass.service';
 import type { ConnectivityService } from './connectivity.service';
 import type { DeviceService } from './device.service';
@@ -18,6 +19,7 @@ import type { ServerClient } from './server-client';
 
 /** Every device and network boundary. A capability that the platform lacks is null. */
 export interface Services extends Storage {
+  billing: BillingService;
   compass: CompassService | null;
   connectivity: ConnectivityService;
   createUuid: () => string;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createServerBillingService } from '@/services/billing.service';
 import { createMapService } from '@/services/map.service';
 import { createStorage } from '@/storage/storage';
 
@@ -37,5 +38,6 @@ export const createFakeServices = (overrides = {}) => ({
   keyboard: null,
   secretStorage: createFakeSecretStorage(),
   server: createFakeServer(),
+  billing: createServerBillingService(null, () => null),
   ...overrides,
 });

@@ -97,3 +97,5 @@ export const getImageCorners = ([west, south, east, north]: BoundingBox): [
   [east, south],
   [west, south],
 ];
+
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };

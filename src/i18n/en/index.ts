@@ -14,3 +14,4 @@ export { account } from './account';
 export { companion } from './companion';
 export { sync } from './sync';
 export { terrain } from './terrain';
+export { forecast } from './forecast';

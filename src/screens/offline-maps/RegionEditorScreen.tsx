@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { BaseMap } from '@/components/map/BaseMap';
+import { NO_INSETS } from '@/components/map/map-props';
 import type { OfflineStyleType } from '@/domain/offline/offline-region';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { t } from '@/i18n';
@@ -11,7 +12,6 @@ import { usePinStore } from '@/stores/pin.store';
 
 import { FRAME_MARGIN, RegionForm } from './RegionForm';
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const INITIAL_ZOOM = 10.5;
 
 export const RegionEditorScreen = (): ReactElement => {

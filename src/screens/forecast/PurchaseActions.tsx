@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { purchaseSubscription, restoreSubscription } from '@/actions/subscription';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/controls/AppText';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/i18n';
+import { useAccountStore } from '@/stores/account.store';
+import { useSubscriptionStore } from '@/stores/subscription.store';
+
+export const PurchaseActions = (): ReactElement => {
+  const services = useServices();
+  const { offer } = services.billing;
+  const { formatDate } = useFormatter();
+  const expiresAt = useSubscriptionStore((state) => state.subscription?.expiresAt);
+  const pendingAction = useSubscriptionStore((state) => state.pendingAction);
+  const notice = useSubscriptionStore((state) => state.notice);
+  const isSignedIn = useAccountStore((state) => state.token !== null);
+
+  const messages = [
+    expiresAt && t('forecast.paywall.expired', { date: formatDate(Date.parse(expiresAt)) }),
+    !offer && t('forecast.paywall.notice.unavailable'),
+    notice && t(`forecast.paywall.notice.${notice}`),
+  ].filter(Boolean);
+
+  return (
+    <View className="gap-2.5">
+      {messages.length > 0 && (
+        <AppText role="alert" color="warning" className="text-center">
+          {messages.join(' ')}
+        </AppText>
+      )}
+      {offer && (
+        <ActionButton
+          label={t('forecast.paywall.subscribe', { price: offer.priceText })}
+          isBusy={pendingAction === 'purchase'}
+          isDisabled={pendingAction === 'restore'}
+          onPress={() => void purchaseSubscription(services, offer.productId)}
+        />
+      )}
+      {!offer && !isSignedIn && services.server ? (
+        <ActionButton
+          variant="secondary"
+          label={t('forecast.paywall.signIn')}
+          onPress={() => router.push('/account')}
+        />
+      ) : (
+        <ActionButton
+          variant="secondary"
+          label={t('forecast.paywall.restore')}
+          isBusy={pendingAction === 'restore'}
+          isDisabled={pendingAction === 'purchase'}
+          onPress={() => void restoreSubscription(services)}
+        />
+      )}
+      <AppText variant="caption" color="secondary" className="text-center">
+        {t('forecast.paywall.free')}
+      </AppText>
+    </View>
+  );
+};
