@@ -40,7 +40,7 @@ const encodeLand = (regionId: ForecastRegionId, isCovered: boolean): string[] =>
     .flatMap(
       ({ rings }) =>
         bboxClip({ type: 'Polygon', coordinates: rings }, FORECAST_REGION_BOUNDS[regionId]).geometry
-          .coordinates,
+          .coordinates as PlanarPoint[][],
     )
     .map((ring) => encode(ring, PRECISION));
 

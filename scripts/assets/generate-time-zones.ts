@@ -7,10 +7,10 @@ import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from
 
 import {
   type Cell,
+  getQuadrantCell,
   OCEAN_ZONE_INDEX,
   RING_PRECISION,
   ROOT_CELL,
-  splitCell,
   type TimeZoneTable,
 } from '@/domain/time/time-zone-table';
 
@@ -98,9 +98,10 @@ const appendNode = (node: SourceNode | undefined, cell: Cell): number => {
     boundaryCells.push(encodeBoundaryCell(geometryBytes.subarray(node.pos, node.pos + node.len), cell));
     return index.timezones.length + boundaryCells.length - 1;
   }
-  const cells = splitCell(cell);
   branchNodes.push(
-    ...getQuadrants(node).map((quadrant, quadrantIndex) => appendNode(quadrant, cells[quadrantIndex]!)),
+    ...getQuadrants(node).map((quadrant, quadrantIndex) =>
+      appendNode(quadrant, getQuadrantCell(cell, quadrantIndex)),
+    ),
   );
   return firstBranchNode + branchNodes.length / 4 - 1;
 };

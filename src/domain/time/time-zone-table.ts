@@ -28,14 +28,10 @@ export const RING_PRECISION = 3;
 
 export const ROOT_CELL: Cell = { west: -179.9999, south: -89.9999, widthDeg: 359.9998, heightDeg: 179.9998 };
 
-export const splitCell = ({ west, south, widthDeg, heightDeg }: Cell): Cell[] => {
-  const size = { widthDeg: widthDeg / 2, heightDeg: heightDeg / 2 };
-  const middleLon = west + size.widthDeg;
-  const middleLat = south + size.heightDeg;
-  return [
-    { west: middleLon, south: middleLat, ...size },
-    { west, south: middleLat, ...size },
-    { west, south, ...size },
-    { west: middleLon, south, ...size },
-  ];
-};
+/** Quadrants are numbered NE, NW, SW, SE. */
+export const getQuadrantCell = ({ west, south, widthDeg, heightDeg }: Cell, quadrantIndex: number): Cell => ({
+  west: quadrantIndex === 0 || quadrantIndex === 3 ? west + widthDeg / 2 : west,
+  south: quadrantIndex < 2 ? south + heightDeg / 2 : south,
+  widthDeg: widthDeg / 2,
+  heightDeg: heightDeg / 2,
+});
