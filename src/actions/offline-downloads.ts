@@ -1,4 +1,5 @@
-import { type OfflineRegion, splitAtAntimeridian } from '@/domain/offline/offline-region';
+import { splitAtAntimeridian } from '@/domain/geodesy/bounding-box';
+import type { OfflineRegion } from '@/domain/offline/offline-region';
 import { t } from '@/i18n';
 import type { PackDefinition } from '@/services/offline-pack.service';
 import type { Services } from '@/services/services';

@@ -1,10 +1,6 @@
+import { containsCoordinates, getBoxCorners } from '@/domain/geodesy/bounding-box';
 import { computeFittingCamera } from '@/domain/geodesy/map-camera';
-import {
-  containsCoordinates,
-  getBoxCorners,
-  type OfflineRegion,
-  type RegionExtent,
-} from '@/domain/offline/offline-region';
+import type { OfflineRegion, RegionExtent } from '@/domain/offline/offline-region';
 import { t } from '@/i18n';
 import type { Unsubscribe } from '@/services/device.service';
 import { mainCameraStore } from '@/stores/camera.store';

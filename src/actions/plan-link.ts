@@ -1,13 +1,12 @@
 import { parsePlanParameters } from '@/domain/plan-link';
 import { t } from '@/i18n';
 
-import { openMap } from './navigation';
 import { goToPlace } from './pin';
 import { selectTime } from './time';
 import { showToast } from './toast';
 
-/** Opens the map at the link's pin and time. An invalid link changes nothing. */
-export const openPlanLink = (parameters: unknown): void => {
+/** Sets the link's pin and time. An invalid link changes nothing. */
+export const applyPlanLink = (parameters: unknown): void => {
   const plan = parsePlanParameters(parameters);
   if (plan) {
     goToPlace(plan, plan.name);
@@ -15,5 +14,4 @@ export const openPlanLink = (parameters: unknown): void => {
   } else {
     showToast({ kind: 'error', title: t('map.invalidLink.title'), message: t('map.invalidLink.message') });
   }
-  openMap();
 };

@@ -67,6 +67,7 @@ export const scenes: Scene[] = [
       await downloadRegion(page, 'Gosaikunda lakes');
       await page.getByText('Complete').waitFor();
       await downloadRegion(page, 'Langtang valley');
+      await page.getByRole('progressbar', { name: /^Download of/ }).waitFor();
       await page.context().setOffline(true);
       await page.getByText('Failed', { exact: true }).waitFor();
       await downloadRegion(page, 'Kyanjin Ri');

@@ -51,6 +51,25 @@ const findSurroundingSteps = (steps: CloudStep[], timeMs: number): [CloudStep, C
   return nearest ? [nearest, nearest] : null;
 };
 
+/** Interpolates bilinearly at a fractional column `x` and row `y`. */
+const readPercent = (
+  { columnCount }: CloudGrid,
+  { percents }: CloudStep,
+  layerIndex: number,
+  x: number,
+  y: number,
+): number => {
+  const west = Math.floor(x) * CLOUD_LAYER_COUNT + layerIndex;
+  const east = Math.ceil(x) * CLOUD_LAYER_COUNT + layerIndex;
+  const south = Math.floor(y) * columnCount * CLOUD_LAYER_COUNT;
+  const north = Math.ceil(y) * columnCount * CLOUD_LAYER_COUNT;
+  return interpolateLinear(
+    interpolateLinear(percents[south + west]!, percents[south + east]!, x % 1),
+    interpolateLinear(percents[north + west]!, percents[north + east]!, x % 1),
+    y % 1,
+  );
+};
+
 /** Interpolates the run in time and space. Returns null when the run does not cover `timeMs`. */
 export const createCloudSampler = ({ grid, steps }: CloudRun, timeMs: number): CloudSampler | null => {
   const surroundingSteps = findSurroundingSteps(steps, timeMs);
@@ -64,15 +83,14 @@ export const createCloudSampler = ({ grid, steps }: CloudRun, timeMs: number): C
     const y = (lat - grid.south) / grid.latStepDeg;
     if (x < 0 || y < 0 || x > grid.columnCount - 1 || y > grid.rowCount - 1) return null;
 
-    const readLayer = (layerIndex: number): number => {
-      const readPoint = (column: number, row: number): number => {
-        const index = (row * grid.columnCount + column) * CLOUD_LAYER_COUNT + layerIndex;
-        return interpolateLinear(earlier.percents[index]!, later.percents[index]!, timeFraction);
-      };
-      const readRow = (row: number): number =>
-        interpolateLinear(readPoint(Math.floor(x), row), readPoint(Math.ceil(x), row), x % 1);
-      return interpolateLinear(readRow(Math.floor(y)), readRow(Math.ceil(y)), y % 1) / 100;
-    };
-    return { low: readLayer(0), middle: readLayer(1), high: readLayer(2) };
+    const [low, middle, high] = [0, 1, 2].map(
+      (layerIndex) =>
+        interpolateLinear(
+          readPercent(grid, earlier, layerIndex, x, y),
+          readPercent(grid, later, layerIndex, x, y),
+          timeFraction,
+        ) / 100,
+    );
+    return { low: low!, middle: middle!, high: high! };
   };
 };

@@ -1,79 +1,76 @@
 import { decode } from '@mapbox/polyline';
 
 import coverageJson from '../../../assets/data/forecast-coverage.json';
+import { containsCoordinates } from '../geodesy/bounding-box';
 import { toRadians } from '../math/angles';
 import { clamp } from '../math/numbers';
-import { isPointInRings, type PlanarPoint } from '../math/polygon';
-import type { BoundingBox, Coordinates } from '../types';
+import { doesEdgeCrossRay, type PlanarPoint } from '../math/polygon';
+import type { Coordinates } from '../types';
 import { FORECAST_REGION_BOUNDS, FORECAST_REGION_IDS, type ForecastRegionId } from './regions';
 
-export interface Outline {
-  ring: PlanarPoint[];
-  bounds: BoundingBox;
-}
+type LandKind = 'covered' | 'uncovered';
 
-export type RegionLand = Record<'covered' | 'uncovered', Outline[]>;
+/** For each whole degree of latitude, the edges that pass through it or within the coast margin of it. */
+type EdgeIndex = Record<number, [start: PlanarPoint, end: PlanarPoint][]>;
 
 /** About 22 km. The outlines are generalized, and photographers stand on beaches, piers and small islands. */
 const COAST_MARGIN_DEG = 0.2;
 
-const decodedLand: Partial<Record<ForecastRegionId, RegionLand>> = {};
+const edgeIndexes: Record<string, EdgeIndex> = {};
 
-const decodeOutline = (encodedRing: string): Outline => {
-  const ring = decode(encodedRing, coverageJson.precision);
-  const lons = ring.map(([lon]) => lon);
-  const lats = ring.map(([, lat]) => lat);
-  return { ring, bounds: [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)] };
+/** Returns closed rings of longitude and latitude. */
+export const getLandRings = (regionId: ForecastRegionId, kind: LandKind): PlanarPoint[][] =>
+  coverageJson[regionId][kind].map((ring) => decode(ring, coverageJson.precision));
+
+const indexEdges = (rings: PlanarPoint[][]): EdgeIndex => {
+  const edgeIndex: EdgeIndex = {};
+  for (const ring of rings) {
+    ring.slice(1).forEach((end, index) => {
+      const start = ring[index]!;
+      const lastBand = Math.floor(Math.max(start[1], end[1]) + COAST_MARGIN_DEG);
+      for (let band = Math.floor(Math.min(start[1], end[1]) - COAST_MARGIN_DEG); band <= lastBand; band++) {
+        (edgeIndex[band] ??= []).push([start, end]);
+      }
+    });
+  }
+  return edgeIndex;
 };
 
-export const getRegionLand = (regionId: ForecastRegionId): RegionLand =>
-  (decodedLand[regionId] ??= {
-    covered: coverageJson[regionId].covered.map(decodeOutline),
-    uncovered: coverageJson[regionId].uncovered.map(decodeOutline),
-  });
-
-const isNearBounds = (
-  [west, south, east, north]: BoundingBox,
+/** Returns 0 on the land, and otherwise the distance in degrees of latitude, which is exact up to the coast margin. */
+const computeLandDistanceDeg = (
+  regionId: ForecastRegionId,
+  kind: LandKind,
   { lat, lon }: Coordinates,
-  marginDeg: number,
-): boolean =>
-  lon >= west - marginDeg && lon <= east + marginDeg && lat >= south - marginDeg && lat <= north + marginDeg;
-
-/** Returns the distance in degrees of latitude: 0 on the land, and Infinity when no outline is near. */
-const computeLandDistanceDeg = (outlines: Outline[], point: Coordinates): number => {
-  const lonScale = Math.cos(toRadians(point.lat));
-  const rings = outlines
-    .filter(({ bounds }) => isNearBounds(bounds, point, COAST_MARGIN_DEG / lonScale))
-    .map(({ ring }) => ring);
-  if (isPointInRings([point.lon, point.lat], rings)) return 0;
-
+): number => {
+  const edgeIndex = (edgeIndexes[`${regionId} ${kind}`] ??= indexEdges(getLandRings(regionId, kind)));
+  const point: PlanarPoint = [lon, lat];
+  const lonScale = Math.cos(toRadians(lat));
+  let isInside = false;
   let minSquaredDistance = Infinity;
-  for (const ring of rings) {
-    for (let index = 1; index < ring.length; index++) {
-      const start = ring[index - 1]!;
-      const end = ring[index]!;
-      const x = (point.lon - start[0]) * lonScale;
-      const y = point.lat - start[1];
-      const edgeX = (end[0] - start[0]) * lonScale;
-      const edgeY = end[1] - start[1];
-      const fraction = clamp((x * edgeX + y * edgeY) / (edgeX ** 2 + edgeY ** 2 || 1), 0, 1);
-      minSquaredDistance = Math.min(
-        minSquaredDistance,
-        (x - fraction * edgeX) ** 2 + (y - fraction * edgeY) ** 2,
-      );
-    }
+  for (const edge of edgeIndex[Math.floor(lat)] ?? []) {
+    const start = edge[0];
+    const end = edge[1];
+    if (doesEdgeCrossRay(start, end, point)) isInside = !isInside;
+    const x = (lon - start[0]) * lonScale;
+    const y = lat - start[1];
+    const edgeX = (end[0] - start[0]) * lonScale;
+    const edgeY = end[1] - start[1];
+    const fraction = clamp((x * edgeX + y * edgeY) / (edgeX ** 2 + edgeY ** 2 || 1), 0, 1);
+    minSquaredDistance = Math.min(
+      minSquaredDistance,
+      (x - fraction * edgeX) ** 2 + (y - fraction * edgeY) ** 2,
+    );
   }
-  return Math.sqrt(minSquaredDistance);
+  return isInside ? 0 : Math.sqrt(minSquaredDistance);
 };
 
 /** Returns the region of a point on covered land, or off a coast whose nearest land is covered. Null otherwise. */
 export const findForecastRegion = (point: Coordinates): ForecastRegionId | null => {
-  const regionId = FORECAST_REGION_IDS.find((id) => isNearBounds(FORECAST_REGION_BOUNDS[id], point, 0));
+  const regionId = FORECAST_REGION_IDS.find((id) => containsCoordinates(FORECAST_REGION_BOUNDS[id], point));
   if (!regionId) return null;
-  const { covered, uncovered } = getRegionLand(regionId);
-  const distanceDeg = computeLandDistanceDeg(covered, point);
+  const distanceDeg = computeLandDistanceDeg(regionId, 'covered', point);
   if (distanceDeg === 0) return regionId;
-  return distanceDeg <= COAST_MARGIN_DEG && distanceDeg < computeLandDistanceDeg(uncovered, point)
+  return distanceDeg <= COAST_MARGIN_DEG && distanceDeg < computeLandDistanceDeg(regionId, 'uncovered', point)
     ? regionId
     : null;
 };

@@ -1,3 +1,4 @@
+import { containsCoordinates, splitAtAntimeridian } from '../geodesy/bounding-box';
 import { toMercator } from '../geodesy/web-mercator';
 import type { BoundingBox, Coordinates } from '../types';
 
@@ -30,31 +31,6 @@ export type DetailLevel = keyof typeof DETAIL_MAX_ZOOMS;
 /** Assumed averages, since the SDK exposes no estimate. Cities are larger, and deserts and seas smaller. */
 const AVERAGE_TILE_BYTES: Record<OfflineStyleType, number> = { street: 20_000, cycleTopo: 35_000 };
 const STYLE_RESOURCE_BYTES = 3_000_000;
-
-/** Returns one box, or two when `bbox` crosses the antimeridian. */
-export const splitAtAntimeridian = ([west, south, east, north]: BoundingBox): BoundingBox[] =>
-  west <= east
-    ? [[west, south, east, north]]
-    : [
-        [west, south, 180, north],
-        [-180, south, east, north],
-      ];
-
-export const containsCoordinates = (bbox: BoundingBox, { lat, lon }: Coordinates): boolean =>
-  splitAtAntimeridian(bbox).some(
-    ([west, south, east, north]) => lon >= west && lon <= east && lat >= south && lat <= north,
-  );
-
-/** Returns the corners clockwise from the north-west. Longitudes continue past 180° across the antimeridian. */
-export const getBoxCorners = ([west, south, east, north]: BoundingBox): Coordinates[] => {
-  const continuedEast = east < west ? east + 360 : east;
-  return [
-    { lat: north, lon: west },
-    { lat: north, lon: continuedEast },
-    { lat: south, lon: continuedEast },
-    { lat: south, lon: west },
-  ];
-};
 
 const countTiles = (bbox: BoundingBox, zoom: number): number => {
   const getIndex = (position: number): number =>

@@ -14,7 +14,7 @@ export const forecast = {
   layerLoading: 'Loading the colour layer',
   reason: {
     upperCloud: {
-      none: 'Little middle or high cloud to catch the light',
+      none: 'Little cloud to catch the light',
       some: 'Middle and high cloud to catch the light',
       heavy: 'A thick sheet of middle or high cloud',
     },

@@ -3,37 +3,34 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { getRegionLand, type Outline } from '@/domain/forecast/coverage';
+import { getLandRings } from '@/domain/forecast/coverage';
 import { FORECAST_REGION_BOUNDS, type ForecastRegionId } from '@/domain/forecast/regions';
 import type { ScreenPoint } from '@/domain/geodesy/map-camera';
 import { toMercator } from '@/domain/geodesy/web-mercator';
+import type { PlanarPoint } from '@/domain/math/polygon';
 import type { Coordinates } from '@/domain/types';
 import { toSvgPath } from '@/helpers/svg-path';
 import { usePalette } from '@/hooks/use-palette';
 
 const WORLD_SIZE = 1000;
-const MIN_OUTLINE_SPAN_DEG = 1;
-const VERTEX_STRIDE = 4;
+const MIN_EDGE_LENGTH = 1.2;
 
 const project = (coordinates: Coordinates): ScreenPoint => {
   const { x, y } = toMercator(coordinates);
   return { x: x * WORLD_SIZE, y: y * WORLD_SIZE };
 };
 
-/** Drops islets and the close vertices of detailed coasts, which are smaller than a pixel here. */
-const getLandPath = (outlines: Outline[]): string =>
-  outlines
-    .filter(({ bounds: [west, , east] }) => east - west >= MIN_OUTLINE_SPAN_DEG)
-    .map(({ ring }) => {
-      const isCorner = (index: number): boolean =>
-        [ring[index - 1], ring[index + 1]].some(
-          (neighbor) =>
-            !neighbor || Math.hypot(neighbor[0] - ring[index]![0], neighbor[1] - ring[index]![1]) > 1,
-        );
-      const vertices = ring.filter((_vertex, index) => index % VERTEX_STRIDE === 0 || isCorner(index));
-      return `${toSvgPath(vertices.map(([lon, lat]) => project({ lat, lon })))}Z`;
-    })
-    .join('');
+/** Drops each vertex that is less than a pixel from the last one kept, and the islets that this leaves empty. */
+const getRingPath = (ring: PlanarPoint[]): string => {
+  const points: ScreenPoint[] = [];
+  for (const [lon, lat] of ring) {
+    const point = project({ lat, lon });
+    const previous = points.at(-1);
+    if (!previous || Math.hypot(point.x - previous.x, point.y - previous.y) >= MIN_EDGE_LENGTH)
+      points.push(point);
+  }
+  return points.length > 2 ? `${toSvgPath(points)}Z` : '';
+};
 
 interface CoverageMapProps {
   regionId: ForecastRegionId;
@@ -43,7 +40,7 @@ interface CoverageMapProps {
 
 export const CoverageMap = ({ regionId, pin }: CoverageMapProps): ReactElement => {
   const palette = usePalette();
-  const landPath = useMemo(() => getLandPath(getRegionLand(regionId).covered), [regionId]);
+  const landPath = useMemo(() => getLandRings(regionId, 'covered').map(getRingPath).join(''), [regionId]);
   const [west, south, east, north] = FORECAST_REGION_BOUNDS[regionId];
   const topLeft = project({ lat: north, lon: west });
   const bottomRight = project({ lat: south, lon: east });

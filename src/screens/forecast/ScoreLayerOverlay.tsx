@@ -34,5 +34,5 @@ export const ScoreLayerOverlay = ({ layer }: ScoreLayerOverlayProps): ReactEleme
   const { source } = useOverlayImage(
     useCallback(() => renderLayerImage(layer, SCORE_COLOR_STOPS.map(filter)), [layer, filter]),
   );
-  return source && <RasterOverlay id="forecast-layer" {...source} opacity={0.72} />;
+  return source && <RasterOverlay id="forecast-layer" {...source} opacity={0.62} />;
 };

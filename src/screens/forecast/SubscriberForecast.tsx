@@ -26,18 +26,15 @@ const NOT_COVERED: PinForecast = { status: 'notCovered' };
 const MAP_HEIGHT_FRACTION = 0.33;
 
 interface RunNoteProps {
-  run: { issuedAt: string; isSample: boolean };
+  issuedAt: string;
 }
 
-const RunNote = ({ run }: RunNoteProps): ReactElement => {
-  const age = useTimeStore((state) => formatDuration(Math.max(0, state.nowMs - Date.parse(run.issuedAt))));
+const RunNote = ({ issuedAt }: RunNoteProps): ReactElement => {
+  const age = useTimeStore((state) => formatDuration(Math.max(0, state.nowMs - Date.parse(issuedAt))));
   return (
-    <View className="flex-row items-center gap-3">
-      <AppText variant="caption" color="secondary" className="flex-1">
-        {`${t('forecast.age', { age })} ${t('forecast.disclaimer')}`}
-      </AppText>
-      {run.isSample && <Chip dotColor="warning" label={t('forecast.sample')} />}
-    </View>
+    <AppText variant="caption" color="secondary">
+      {`${t('forecast.age', { age })} ${t('forecast.disclaimer')}`}
+    </AppText>
   );
 };
 
@@ -72,13 +69,18 @@ export const SubscriberForecast = (): ReactElement => {
             forecast && event && regionId ? { ...event, regionId, issuedAt: forecast.run.issuedAt } : null
           }
         />
+        {forecast?.run.isSample && (
+          <View className="absolute left-2 top-2">
+            <Chip variant="floating" dotColor="warning" label={t('forecast.sample')} />
+          </View>
+        )}
       </View>
       <ScrollView className={isWide ? 'w-80 grow-0' : 'flex-1'} contentContainerClassName="gap-2.5 pb-4">
         {forecast && event && (
           <>
             <EventPicker events={forecast.events} selectedEvent={event} onSelect={setSelectedKey} />
             <ScoreCard event={event} />
-            <RunNote run={forecast.run} />
+            <RunNote issuedAt={forecast.run.issuedAt} />
           </>
         )}
         {state !== 'ready' && <ForecastNotice state={state} onRetry={reload} />}

@@ -4,8 +4,9 @@ import { type ReactElement, useMemo } from 'react';
 import { createFeatureCollection } from '@/components/map/geodesic-line';
 import type { OverlayLayer } from '@/components/map/map-props';
 import { VectorOverlay } from '@/components/map/VectorOverlay';
+import { getBoxCorners } from '@/domain/geodesy/bounding-box';
 import { toLonLat } from '@/domain/geodesy/coordinates';
-import { getBoxCorners, type OfflineRegion } from '@/domain/offline/offline-region';
+import type { OfflineRegion } from '@/domain/offline/offline-region';
 import { usePalette } from '@/hooks/use-palette';
 import { useOfflineRegionsStore } from '@/stores/offline-regions.store';
 
