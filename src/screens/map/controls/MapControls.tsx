@@ -5,7 +5,7 @@ import { MapStatus } from '@/components/map/MapStatus';
 import type { Insets } from '@/domain/geodesy/map-camera';
 
 import { LineOfSightButton } from '../line-of-sight/LineOfSightButton';
-import { SunlightLegend } from '../sunlight/SunlightLegend';
+import { PinSunlightChip, SunlightLegend } from '../sunlight/SunlightLegend';
 import { CompassButton } from './CompassButton';
 import { ControlGroup } from './ControlGroup';
 import { MapHints } from './MapHints';
@@ -41,6 +41,7 @@ export const MapControls = ({ insets }: MapControlsProps): ReactElement => (
       <MapHints />
       <MapTypeNotice />
       <MapStatus />
+      <PinSunlightChip />
     </ControlGroup>
     <ControlGroup id="actions" className="bottom-4 right-3 flex-row items-center gap-2">
       <CompassButton />

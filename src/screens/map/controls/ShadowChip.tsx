@@ -8,6 +8,7 @@ import { OBJECT_HEIGHT_LIMITS_M } from '@/domain/settings';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/stores/settings.store';
+import { useSunlightStore } from '@/stores/sunlight.store';
 
 import { useShadow } from '../use-shadow';
 
@@ -16,12 +17,14 @@ export const ShadowChip = (): ReactElement => {
   const { formatDistance } = useFormatter();
   const shadow = useShadow();
   const objectHeightM = useSettingsStore((state) => state.shadowObjectHeightM);
+  // The sunlight overlay's legend takes this chip's place.
+  const isSunlightShown = useSunlightStore((state) => state.isEnabled);
   const [isEditing, setIsEditing] = useState(false);
   const closeEditor = (): void => setIsEditing(false);
 
   return (
     <>
-      {shadow && (
+      {shadow && !isSunlightShown && (
         <Chip
           variant="floating"
           icon="box-shadow"

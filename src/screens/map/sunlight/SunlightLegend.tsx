@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import { useSunlightStore } from '@/stores/sunlight.store';
 import { useTimeStore } from '@/stores/time.store';
 
-const PinSunlightChip = (): ReactElement | null => {
+const PinSunlightState = (): ReactElement | null => {
   const { formatTime } = useFormatter();
   const clearance = useHillClearance('sun').value;
   const isLit = useTimeStore(({ selectedTimeMs }) =>
@@ -26,6 +26,14 @@ const PinSunlightChip = (): ReactElement | null => {
     : t(`terrain.sunlight.${state}`);
   return <Chip variant="floating" icon="map-marker" label={label} />;
 };
+
+/** Mounts the clearance query only while the overlay is on. */
+export const PinSunlightChip = (): ReactElement | null =>
+  useSunlightStore((state) => state.isEnabled) ? (
+    <View pointerEvents="none" className="items-center">
+      <PinSunlightState />
+    </View>
+  ) : null;
 
 export const SunlightLegend = (): ReactElement | null => {
   const isEnabled = useSunlightStore((state) => state.isEnabled);
@@ -49,8 +57,7 @@ export const SunlightLegend = (): ReactElement | null => {
   };
 
   return (
-    <View pointerEvents="none" className="items-start gap-1 pb-2">
-      <PinSunlightChip />
+    <View pointerEvents="none" className="items-start pb-2">
       {renderKey()}
     </View>
   );
