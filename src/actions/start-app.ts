@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { migrateDatabase } from '@/storage/migrate';
 
 import { startConnectivity } from './connectivity';
+import { startFind } from './find';
 import { startOfflineRegions } from './offline-regions';
 import { startPin } from './pin';
 import { startCompass } from './position';
@@ -26,6 +27,7 @@ const STARTUP_STEPS: StartupStep[] = [
   startCompass,
   startOfflineRegions,
   startRecentSearches,
+  startFind,
 ];
 
 export const startApp = async (services: Services): Promise<Unsubscribe> => {

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { ScreenRect } from '@/domain/geodesy/map-camera';
 import type { Body } from '@/domain/types';
 
-export type MapPanelId = 'lineOfSight';
+export type MapPanelId = 'lineOfSight' | 'whereToStand';
 
 interface MapViewState {
   /** Null shows the timeline and Details. */

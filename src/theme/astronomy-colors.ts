@@ -1,4 +1,4 @@
-import type { LightPeriodKind } from '@/domain/astronomy/light';
+import type { LightCondition, LightPeriodKind } from '@/domain/astronomy/light';
 import type { TimelineBand } from '@/domain/settings';
 import type { Body } from '@/domain/types';
 
@@ -25,4 +25,11 @@ export const BAND_DOT_COLORS: Record<TimelineBand, ColorToken> = {
   nautical: 'dotNautical',
   civil: 'dotCivil',
   golden: 'dotGolden',
+};
+
+export const LIGHT_COLORS: Record<LightCondition, ColorToken> = {
+  day: 'moonrise',
+  goldenHour: 'dotGolden',
+  twilight: 'dotNautical',
+  night: 'secondary',
 };

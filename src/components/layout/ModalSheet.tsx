@@ -12,13 +12,16 @@ import { ThemeScope } from '../ThemeScope';
 interface ModalSheetProps {
   title: string;
   onClose: () => void;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A sheet over the current screen, or a centered dialog in the wide layout. Mount it to open it. */
-export const ModalSheet = ({ title, onClose, children }: ModalSheetProps): ReactElement => {
+export const ModalSheet = ({ title, onClose, footer, children }: ModalSheetProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const paddingBottom = 16 + (isWide ? 0 : insets.bottom);
   return (
     <Modal
       transparent
@@ -47,10 +50,15 @@ export const ModalSheet = ({ title, onClose, children }: ModalSheetProps): React
                 <IconButton icon="close" label={t('common.close')} color="secondary" onPress={onClose} />
               </View>
               <ScrollView keyboardShouldPersistTaps="handled">
-                <View className="gap-3 px-4" style={{ paddingBottom: 16 + (isWide ? 0 : insets.bottom) }}>
+                <View className="gap-3 px-4" style={{ paddingBottom: footer ? 4 : paddingBottom }}>
                   {children}
                 </View>
               </ScrollView>
+              {footer && (
+                <View className="px-4 pt-2" style={{ paddingBottom }}>
+                  {footer}
+                </View>
+              )}
             </View>
           </View>
         </KeyboardAvoidingView>

@@ -28,7 +28,7 @@ const WEDGE_WIDTH_DEG = 15;
 const WEDGE_MARGIN_PX = 4;
 
 /** Returns evenly spaced azimuths at most `maxStepDeg` apart, both ends included. */
-const listAzimuthsDeg = ({ startDeg, endDeg }: AzimuthRange, maxStepDeg: number): number[] => {
+export const listAzimuthsDeg = ({ startDeg, endDeg }: AzimuthRange, maxStepDeg: number): number[] => {
   const stepCount = Math.max(1, Math.ceil((endDeg - startDeg) / maxStepDeg));
   return Array.from(
     { length: stepCount + 1 },

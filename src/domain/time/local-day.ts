@@ -2,7 +2,7 @@ import type { TimeRange } from '../types';
 import { DAY_MS, HOUR_MS } from './durations';
 import { fromWallClockMs, toWallClockMs } from './utc-offset';
 
-const toIsoDate = (wallClockMs: number): string => new Date(wallClockMs).toISOString().slice(0, 10);
+export const toIsoDate = (wallClockMs: number): string => new Date(wallClockMs).toISOString().slice(0, 10);
 
 const getRangeFromHour = (isoDate: string, startHour: number, timeZoneId: string): TimeRange => {
   const wallClockMs = Date.parse(isoDate) + startHour * HOUR_MS;

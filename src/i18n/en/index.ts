@@ -15,3 +15,5 @@ export { companion } from './companion';
 export { sync } from './sync';
 export { terrain } from './terrain';
 export { forecast } from './forecast';
+export { find } from './find';
+export { shot } from './shot';

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { selectNearestTrackPoint } from '@/actions/find';
 import { movePin } from '@/actions/pin';
 import { setSecondaryPin } from '@/actions/secondary-pin';
 import { BaseMap } from '@/components/map/BaseMap';
@@ -9,7 +10,7 @@ import type { Coordinates } from '@/domain/types';
 import { useMapType } from '@/hooks/use-map-type';
 import { useServices } from '@/hooks/use-services';
 import { mainCameraStore } from '@/stores/camera.store';
-import { useMapViewStore } from '@/stores/map-view.store';
+import { type MapPanelId, useMapViewStore } from '@/stores/map-view.store';
 
 import { useHasPanelSheet } from './layout/map-panels';
 import { SubjectOverlay } from './line-of-sight/SubjectOverlay';
@@ -18,6 +19,13 @@ import { OfflineRegionOutlines } from './overlays/OfflineRegionOutlines';
 import { PlanOverlays } from './overlays/PlanOverlays';
 import { SavedLocationMarkers } from './saved-locations/SavedLocationMarkers';
 import { SunlightOverlay } from './sunlight/SunlightOverlay';
+import { ObserverTrackOverlay } from './where-to-stand/ObserverTrackOverlay';
+
+/** What a tap on the map does while a panel is open. */
+const PRESS_HANDLERS: Partial<Record<MapPanelId, (coordinates: Coordinates) => void>> = {
+  lineOfSight: setSecondaryPin,
+  whereToStand: selectNearestTrackPoint,
+};
 
 interface PlannerMapProps {
   insets: Insets;
@@ -28,7 +36,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
   const { device } = useServices();
   const mapType = useMapType();
   const hasPanelSheet = useHasPanelSheet();
-  const isPlacingSubject = useMapViewStore((state) => state.panelId === 'lineOfSight');
+  const panelId = useMapViewStore((state) => state.panelId);
   const dropPin = (coordinates: Coordinates): void => {
     device.playSelectionHaptic();
     movePin(coordinates);
@@ -40,7 +48,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       showsStatus={false}
       cameraStore={mainCameraStore}
       insets={insets}
-      onPress={isPlacingSubject ? setSecondaryPin : undefined}
+      onPress={panelId ? PRESS_HANDLERS[panelId] : undefined}
       onLongPress={dropPin}
     >
       {mapType === 'offline' && <OfflineRegionOutlines />}
@@ -48,6 +56,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       <SunlightOverlay />
       {!hasPanelSheet && <PlanOverlays />}
       <SavedLocationMarkers />
+      <ObserverTrackOverlay />
       <SubjectOverlay />
       <PrimaryPin />
     </BaseMap>

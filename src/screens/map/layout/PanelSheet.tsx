@@ -12,7 +12,7 @@ interface PanelSheetProps {
 /** Holds a panel over the bottom of the map. A downward swipe on its handle closes it. */
 export const PanelSheet = ({ onHeightChange, children }: PanelSheetProps): ReactElement => (
   <View
-    className="absolute inset-x-0 bottom-0 max-h-[56%] rounded-t-sheet border-t border-raised bg-screen"
+    className="absolute inset-x-0 bottom-0 max-h-[58%] rounded-t-sheet border-t border-raised bg-screen"
     onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(layout.height)}
   >
     <GestureDetector

@@ -14,6 +14,7 @@ import { closeMapPanel } from '@/stores/map-view.store';
 import { HeightTiles } from './HeightTiles';
 import { MeasurementCard } from './MeasurementCard';
 import { ProfileCard } from './ProfileCard';
+import { SubjectActions } from './SubjectActions';
 
 export const LineOfSightPanel = (): ReactElement | null => {
   const subject = useSubject();
@@ -43,6 +44,7 @@ export const LineOfSightPanel = (): ReactElement | null => {
       <MeasurementCard subject={subject} elevationAngleDeg={result.value?.top.altitudeDeg ?? null} />
       <ProfileCard result={result} />
       <HeightTiles subjectHeightM={subject.heightAboveGroundM} />
+      <SubjectActions />
     </View>
   );
 };

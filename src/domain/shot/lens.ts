@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { toDegrees } from '../math/angles';
+
+export const SENSOR_FORMATS = ['fullFrame', 'apsC', 'microFourThirds', 'oneInch', 'mediumFormat'] as const;
+export type SensorFormat = (typeof SENSOR_FORMATS)[number];
+
+export const SENSOR_SIZES: Record<SensorFormat, { widthMm: number; heightMm: number }> = {
+  fullFrame: { widthMm: 36, heightMm: 24 },
+  apsC: { widthMm: 23.5, heightMm: 15.6 },
+  microFourThirds: { widthMm: 17.3, heightMm: 13 },
+  oneInch: { widthMm: 13.2, heightMm: 8.8 },
+  mediumFormat: { widthMm: 43.8, heightMm: 32.9 },
+};
+
+export const FOCAL_LENGTH_LIMITS_MM = { min: 8, max: 3000 };
+
+export const lensSchema = z.object({
+  focalLengthMm: z.number().min(FOCAL_LENGTH_LIMITS_MM.min).max(FOCAL_LENGTH_LIMITS_MM.max),
+  sensorFormat: z.enum(SENSOR_FORMATS),
+});
+
+export type Lens = z.infer<typeof lensSchema>;
+
+export const DEFAULT_LENS: Lens = { focalLengthMm: 300, sensorFormat: 'fullFrame' };
+
+export const computeFieldOfView = ({
+  focalLengthMm,
+  sensorFormat,
+}: Lens): { widthDeg: number; heightDeg: number } => {
+  const { widthMm, heightMm } = SENSOR_SIZES[sensorFormat];
+  const toAngleDeg = (sizeMm: number): number => toDegrees(2 * Math.atan(sizeMm / 2 / focalLengthMm));
+  return { widthDeg: toAngleDeg(widthMm), heightDeg: toAngleDeg(heightMm) };
+};

@@ -1,0 +1,42 @@
+export const shot = {
+  title: 'Shot preview',
+  picture: '%{body} at %{azimuth}, altitude %{altitude}, through a %{focalLength} lens',
+  levelHorizon: 'Level horizon · %{reason}',
+  hidden: 'Terrain hides the subject',
+  minutesLater: '+%{minutes} min',
+  lens: {
+    title: 'Lens and sensor',
+    change: '%{focalLength}. Change the lens',
+    millimeters: '%{value} mm',
+    focalLength: 'Focal length',
+    fieldOfView: 'Field of view %{width} × %{height}',
+    sensorTitle: 'Sensor',
+    sensor: {
+      fullFrame: 'Full frame',
+      apsC: 'APS-C',
+      microFourThirds: 'Micro Four Thirds',
+      oneInch: '1-inch',
+      mediumFormat: 'Medium format',
+    },
+  },
+  stand: {
+    title: 'Where to stand',
+    back: 'Back to the line of sight',
+    onTerrain: 'Follows the terrain',
+    level: 'Assumes level ground',
+    computing: 'Tracing the line',
+    hint: {
+      sun: 'From any point of the line, the sun sits on your subject’s top at the time shown. Tap a point.',
+      moon: 'From any point of the line, the moon sits on your subject’s top at the time shown. Tap a point.',
+    },
+    nearest: 'Go to the nearest point',
+    earlier: 'Earlier point',
+    later: 'Later point',
+    point: 'Stand here at %{time}',
+    discSize: { sun: 'Sun’s size', moon: 'Moon’s size' },
+    leeway: 'Leeway',
+    emptyTitle: 'Nowhere to stand on this day',
+    emptyMessage:
+      'No ground between %{near} and %{far} away lines up. Check the subject’s height, put the grey pin on its highest point, or try another day.',
+  },
+};

@@ -1,0 +1,43 @@
+import { useCallback, useMemo } from 'react';
+
+import { type AlignmentMatch, createMatch } from '@/domain/search/alignment-match';
+import { searchAlignments } from '@/domain/search/alignment-search';
+import { resolvePeriod, toTimeRange } from '@/domain/search/search-period';
+import { useJob } from '@/hooks/use-job';
+import { useObserver } from '@/hooks/use-observer';
+import { useFindStore } from '@/stores/find.store';
+import { usePinStore } from '@/stores/pin.store';
+
+import { useTodayDate } from '../use-today-date';
+
+export interface AlignmentSearchResult {
+  status: 'running' | 'cancelled' | 'done';
+  /** The matches so far, in time order. */
+  matches: AlignmentMatch[];
+  fraction: number;
+  isTruncated: boolean;
+  cancel: () => void;
+  restart: () => void;
+}
+
+/** Searches from the pin with the stored query, and again whenever either changes. */
+export const useAlignmentSearch = (): AlignmentSearchResult => {
+  const observer = useObserver();
+  const timeZoneId = usePinStore((state) => state.timeZoneId);
+  const criteria = useFindStore((state) => state.criteria);
+  const period = useFindStore((state) => state.period);
+  const todayDate = useTodayDate();
+
+  const { status, progress, result, cancel, restart } = useJob(
+    useCallback(
+      () => searchAlignments(criteria, observer, toTimeRange(resolvePeriod(period, todayDate), timeZoneId)),
+      [criteria, observer, period, todayDate, timeZoneId],
+    ),
+  );
+  const { alignments, fraction = 0, isTruncated = false } = result ?? progress ?? {};
+  const matches = useMemo(
+    () => alignments?.map((alignment) => createMatch(criteria.target, observer, alignment)) ?? [],
+    [alignments, criteria.target, observer],
+  );
+  return { status, matches, fraction, isTruncated, cancel, restart };
+};

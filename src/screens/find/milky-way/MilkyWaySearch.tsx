@@ -1,0 +1,118 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { showResultOnMap } from '@/actions/find';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { AppText } from '@/components/controls/AppText';
+import { Card } from '@/components/controls/Card';
+import { Icon } from '@/components/controls/Icon';
+import { ProgressBar } from '@/components/controls/ProgressBar';
+import { EmptyState } from '@/components/layout/EmptyState';
+import { rankNights, searchMilkyWayNights, type ShootingNight } from '@/domain/search/milky-way-search';
+import { useFormatter } from '@/hooks/use-formatter';
+import { useJob } from '@/hooks/use-job';
+import { useObserver } from '@/hooks/use-observer';
+import { t } from '@/i18n';
+import { updateFindState, useFindStore } from '@/stores/find.store';
+import { usePinStore } from '@/stores/pin.store';
+
+import { toNumberText } from '../number-text';
+import { QueryCard } from '../QueryCard';
+import { ResultsLayout } from '../ResultsLayout';
+import { useTodayDate } from '../use-today-date';
+import { MilkyWayForm } from './MilkyWayForm';
+import { NightCalendar } from './NightCalendar';
+import { NightRow } from './NightRow';
+
+/** Until this hour, "tonight" is the night that began yesterday. */
+const ROLLOVER_HOUR = 6;
+
+const getNightKey = ({ isoDate }: ShootingNight): string => isoDate;
+const openNight = ({ bestTimeMs }: ShootingNight): void => showResultOnMap('galacticCenter', bestTimeMs);
+
+export const MilkyWaySearch = (): ReactElement => {
+  const { formatAzimuth } = useFormatter();
+  const observer = useObserver();
+  const timeZoneId = usePinStore((state) => state.timeZoneId);
+  const criteria = useFindStore((state) => state.milkyWayCriteria);
+  const startDate = useTodayDate(ROLLOVER_HOUR);
+  const [isEditing, setIsEditing] = useState(false);
+  const { progress, result } = useJob(
+    useCallback(
+      () => searchMilkyWayNights(criteria, observer, startDate, timeZoneId),
+      [criteria, observer, startDate, timeZoneId],
+    ),
+  );
+  const rankedNights = useMemo(() => rankNights(result ?? []), [result]);
+  const { minAltitudeDeg, bearingRange } = criteria;
+
+  const overview = (
+    <>
+      <QueryCard
+        title={t('find.milkyWay.title', { altitude: `${toNumberText(minAltitudeDeg)}°` })}
+        details={[
+          t('find.milkyWay.conditions'),
+          bearingRange
+            ? `${formatAzimuth(bearingRange.startDeg, 0)} – ${formatAzimuth(bearingRange.endDeg, 0)}`
+            : t('find.milkyWay.anyDirection'),
+        ]}
+        onEdit={() => setIsEditing(true)}
+      />
+      {rankedNights.length > 0 && (
+        <NightCalendar rankedNights={rankedNights} startDate={startDate} onPress={openNight} />
+      )}
+    </>
+  );
+
+  const renderListHeader = (): ReactElement => {
+    if (!result) {
+      return (
+        <Card className="my-1 gap-2 p-3.5">
+          <AppText variant="caption" color="secondary">
+            {t('find.searching')}
+          </AppText>
+          <ProgressBar label={t('find.searching')} fraction={progress ?? 0} />
+        </Card>
+      );
+    }
+    if (result.length === 0) {
+      return (
+        <EmptyState
+          illustration={<Icon name="weather-night" size={48} />}
+          title={t('find.milkyWay.emptyTitle')}
+          message={t('find.milkyWay.emptyMessage')}
+        >
+          {(minAltitudeDeg > 0 || bearingRange !== null) && (
+            <ActionButton
+              label={t('find.milkyWay.widen')}
+              onPress={() => updateFindState({ milkyWayCriteria: { minAltitudeDeg: 0, bearingRange: null } })}
+            />
+          )}
+        </EmptyState>
+      );
+    }
+    return (
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
+        <AppText variant="heading" role="heading">
+          {t('find.milkyWay.best')}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {t('find.milkyWay.count', { count: result.length })}
+        </AppText>
+      </View>
+    );
+  };
+
+  return (
+    <>
+      <ResultsLayout
+        overview={overview}
+        listHeader={renderListHeader()}
+        items={rankedNights}
+        getKey={getNightKey}
+        renderRow={(night) => <NightRow night={night} onPress={openNight} />}
+      />
+      {isEditing && <MilkyWayForm onClose={() => setIsEditing(false)} />}
+    </>
+  );
+};
