@@ -68,6 +68,14 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Expo's template and modules request these, and the app uses none of them.
+    blockedPermissions: [
+      'ACTIVITY_RECOGNITION',
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     intentFilters: [
       ...PLAN_LINK_HOSTS.map((host) => ({
         action: 'VIEW',
