@@ -50,11 +50,11 @@ export const renderApp = async ({
   return {
     services,
     /** Drops all memory state and launches again on the same database. */
-    restart: async () => {
+    restart: async (options = { loadsStyle: true }) => {
       screen.unmount();
       await advanceTime();
       resetStores();
-      await launch(services);
+      await launch(services, options.loadsStyle);
     },
   };
 };
