@@ -1,7 +1,5 @@
 import type { BaseStyleId, MapService } from '@/services/map.service';
 
-import { loadSampleRenderer } from './sample-renderer';
-
 export const createSampleMapService = (standInUrl: string): MapService => {
   const getStyleUrl = (styleId: BaseStyleId): string => `${standInUrl}/sample-map/styles/${styleId}`;
   return {
@@ -13,6 +11,7 @@ export const createSampleMapService = (standInUrl: string): MapService => {
       outdoors: getStyleUrl('outdoors'),
       dark: getStyleUrl('dark'),
     },
-    loadWebRenderer: loadSampleRenderer,
+    // The web map then uses the renderer that needs no token.
+    loadWebRenderer: null,
   };
 };

@@ -11,7 +11,7 @@ export type BaseStyleId = 'streets' | 'satellite' | 'hybrid' | 'light' | 'outdoo
 export interface MapService {
   /** Null when there is no tile provider, as with a missing token. */
   styleUrls: Record<BaseStyleId, string> | null;
-  /** Null on a phone, and on the web without a token. */
+  /** Null on a phone, and on the web without a token, where the outline's renderer draws every style. */
   loadWebRenderer: WebRendererLoader | null;
 }
 

@@ -1,6 +1,6 @@
 import { BackgroundLayer, Camera, type MapState, MapView } from '@rnmapbox/maps';
 import type { Position } from 'geojson';
-import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toLonLat } from '@/domain/geodesy/coordinates';
@@ -48,10 +48,7 @@ export const MapCanvas = ({
     [mapStyle],
   );
 
-  useEffect(() => {
-    if (isReady) cameraStore.getState().requestCamera({}, 250);
-  }, [cameraStore, isReady, insets]);
-  useCameraRequests(cameraStore, isReady, ({ camera, durationMs }) =>
+  useCameraRequests(cameraStore, isReady, insets, ({ camera, durationMs }) =>
     cameraRef.current?.setCamera({
       ...toCameraStop(camera, insets),
       animationDuration: durationMs,

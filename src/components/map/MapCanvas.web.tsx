@@ -108,13 +108,9 @@ export const MapCanvas = ({
     });
   }, [map, mapStyle]);
 
-  // The last target is repeated with new insets, because a new ease cancels the one in progress.
-  const targetRef = useRef<Partial<MapCamera>>({});
-  useCameraRequests(cameraStore, map !== null, ({ camera, durationMs }) => {
-    targetRef.current = map?.isMoving() ? { ...targetRef.current, ...camera } : camera;
-    map?.easeTo({ ...toCameraOptions(targetRef.current), padding: insets, duration: durationMs });
-  });
-  useEffect(() => cameraStore.getState().requestCamera({}, 250), [cameraStore, insets]);
+  useCameraRequests(cameraStore, map !== null, insets, ({ camera, durationMs }) =>
+    map?.easeTo({ ...toCameraOptions(camera), padding: insets, duration: durationMs }),
+  );
 
   const insetVariables = {
     '--map-inset-bottom': `${insets.bottom}px`,

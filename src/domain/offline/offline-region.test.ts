@@ -1,9 +1,4 @@
-import {
-  containsCoordinates,
-  countTilePacks,
-  estimateRegionBytes,
-  findRegionRefusal,
-} from './offline-region';
+import { countTilePacks, estimateRegionBytes, findRegionRefusal } from './offline-region';
 
 const createExtent = (bbox, maxZoom = 14) => ({ bbox, minZoom: 0, maxZoom, styleType: 'street' });
 
