@@ -6,7 +6,7 @@ import { startMailInbox } from '../scripts/server/mail-inbox';
 import { startServerProcess } from '../scripts/server/server-process';
 import { createTemporaryDatabase } from '../scripts/server/temporary-database';
 
-const EMAIL = 'ansel@example.com';
+const EMAIL = 'photographer@example.com';
 const PLAN_PATH = '/plan?lat=46.601200&lon=7.903400&time=2027-08-02T18:30:00.000Z&name=Ridge';
 
 let database, inbox, server, browser, pageErrors;

@@ -14,7 +14,7 @@ const getStandInUrl = (page: Page): string =>
 
 /** Each scene has its own address, so that it starts with an empty account and no used-up limit. */
 const requestCode = async (page: Page): Promise<string> => {
-  const email = `mira.${randomUUID().slice(0, 4)}@example.com`;
+  const email = `photographer.${randomUUID().slice(0, 4)}@example.com`;
   await page.getByLabel('Email address').fill(email);
   await pressButton(page, 'Email me a code');
   await page.getByLabel('Six-digit code').waitFor();

@@ -5,6 +5,8 @@ import { usePalette } from '@/hooks/use-palette';
 import type { ColorToken } from '@/theme/palette';
 import { TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
+const HYPHENATED_WORD = /[a-z]-[a-z]/i;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
@@ -17,11 +19,17 @@ export const AppText = ({
   ...textProps
 }: AppTextProps): ReactElement => {
   const palette = usePalette();
+  // Inter's tabular figures also widen the hyphen, which splits a hyphenated word.
+  const isHyphenated = typeof textProps.children === 'string' && HYPHENATED_WORD.test(textProps.children);
   return (
     <Text
       maxFontSizeMultiplier={1.6}
       {...textProps}
-      style={[TEXT_VARIANTS[variant], { color: palette[color], fontVariant: ['tabular-nums'] }, style]}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: palette[color], fontVariant: isHyphenated ? undefined : ['tabular-nums'] },
+        style,
+      ]}
     />
   );
 };
