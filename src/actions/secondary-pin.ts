@@ -57,10 +57,16 @@ export const removeSecondaryPin = (): void => {
   });
 };
 
+export const fitMapToPins = (): void => {
+  const { primary, secondary } = usePinStore.getState();
+  const { viewport, requestCamera } = mainCameraStore.getState();
+  if (secondary) requestCamera(computeFittingCamera([primary, secondary], viewport));
+};
+
 /** Moves the camera only if a panel or the screen's edge hides one of the pins. */
 export const revealBothPins = (): void => {
   const { primary, secondary } = usePinStore.getState();
-  const { camera, viewport, requestCamera } = mainCameraStore.getState();
+  const { camera, viewport } = mainCameraStore.getState();
   const area = getClearArea(viewport);
   const isVisible = (pin: Coordinates): boolean => {
     const { x, y } = projectToViewport(camera, viewport, pin);
@@ -72,6 +78,5 @@ export const revealBothPins = (): void => {
       y < area.y + area.height - below
     );
   };
-  if (secondary && ![primary, secondary].every(isVisible))
-    requestCamera(computeFittingCamera([primary, secondary], viewport));
+  if (secondary && ![primary, secondary].every(isVisible)) fitMapToPins();
 };

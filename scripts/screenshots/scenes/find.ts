@@ -29,7 +29,7 @@ const runSearch = async (page: Page, values: Record<string, string>): Promise<vo
 const placeTower = async (page: Page): Promise<void> => {
   await pressSwitch(page, 'Line of sight');
   await pressButton(page, /^Subject height/);
-  await page.getByRole('textbox', { name: 'Subject height' }).fill('150');
+  await page.getByRole('textbox', { name: 'Subject height' }).fill('200');
   await pressButton(page, 'Done');
 };
 
@@ -52,15 +52,37 @@ const openMilkyWay = async (page: Page): Promise<void> => {
 };
 
 export const scenes: Scene[] = [
-  { name: 'find-alignments', prepare: findAtTower },
+  { name: 'find-subject', prepare: findAtTower },
+  {
+    name: 'find-behind-terrain',
+    prepare: async (page) => {
+      await pressTab(page, 'Find');
+      await page.getByText(/^Terrain hides every match/).waitFor();
+      await waitForPreview(page);
+    },
+  },
+  {
+    name: 'find-alignments',
+    prepare: async (page) => {
+      await runSearch(page, {
+        Direction: '98.2',
+        Tolerance: '1.5',
+        'Lowest altitude': '10.4',
+        'Highest altitude': '11.8',
+        'Least lit': '80',
+      });
+      await pressButton(page, /Change the order/);
+      await waitForPreview(page);
+    },
+  },
   { name: 'find-form', prepare: (page) => editSearch(page, { 'Highest altitude': '-2' }) },
   {
     name: 'find-truncated',
     prepare: async (page) => {
       await runSearch(page, {
         Tolerance: '40',
-        'Lowest altitude': '12',
-        'Highest altitude': '15',
+        'Lowest altitude': '14',
+        'Highest altitude': '20',
         'Least lit': '5',
       });
       await page.getByText(/^Stopped at 200/).waitFor();

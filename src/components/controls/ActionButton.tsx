@@ -15,6 +15,8 @@ interface ActionButtonProps {
   variant?: keyof typeof VARIANT_CLASSES;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Narrows the padding, for buttons that share a row. */
+  isCompact?: boolean;
 }
 
 export const ActionButton = ({
@@ -24,6 +26,7 @@ export const ActionButton = ({
   variant = 'primary',
   isDisabled = false,
   isBusy = false,
+  isCompact = false,
 }: ActionButtonProps): ReactElement => {
   const palette = usePalette();
   return (
@@ -33,7 +36,7 @@ export const ActionButton = ({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control py-2 active:opacity-70 ${isCompact ? 'px-2' : 'px-4'} ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette.primary} />

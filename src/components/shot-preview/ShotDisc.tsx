@@ -11,7 +11,12 @@ import { computeDiscRadiusPx, projectPositions, type SkyLayerProps } from './sho
 /** A wide lens would otherwise show nothing. */
 const MIN_SIZE_PX = 3;
 
-export const ShotDisc = (props: SkyLayerProps): ReactElement | null => {
+interface ShotDiscProps extends SkyLayerProps {
+  /** Draws a faint disc, to show where it is behind the terrain. */
+  isHidden?: boolean;
+}
+
+export const ShotDisc = ({ isHidden = false, ...props }: ShotDiscProps): ReactElement | null => {
   const { camera, body, observer, timeMs } = props;
   const [center] = projectPositions(camera, [computePosition(body, observer, timeMs)]);
   if (!center) return null;
@@ -27,6 +32,7 @@ export const ShotDisc = (props: SkyLayerProps): ReactElement | null => {
         top: center.y - size / 2,
         width: size,
         height: size,
+        opacity: isHidden ? 0.3 : 1,
         transform: [{ scaleY: computeDiscAspectRatio(body, observer, timeMs) }],
       }}
     >

@@ -12,7 +12,7 @@ import type { SubjectView } from '@/hooks/use-subject-view';
 
 import { projectPositions } from './shot-layer';
 
-const GROUND_COLOR = '#1a1f30';
+const GROUND_COLOR = '#141827';
 const SUBJECT_COLOR = '#0c0f1a';
 
 /** One side of a tower, from the base up, as fractions of its height. Only the subject's height is known. */
@@ -71,6 +71,13 @@ export const ShotGround = ({ camera, horizonProfile, subjectView }: ShotGroundPr
         {skyline[0] && (
           <Path d={`${toSvgPath(skyline)}V${bottom}H${skyline[0].x}Z`} fill={filterColor(GROUND_COLOR)} />
         )}
+        <Path
+          d={toSvgPath(skyline)}
+          fill="none"
+          stroke={palette.secondaryPin}
+          strokeOpacity={0.5}
+          strokeWidth={0.8}
+        />
         {renderSubject()}
       </Svg>
     </View>

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { computeHorizonDipDeg } from '@/domain/astronomy/horizon';
 import { computePosition } from '@/domain/astronomy/position';
-import { computeAim, computeFramedAzimuths, createShotCamera } from '@/domain/shot/framing';
+import { computeAim, computeFramedAzimuths, createShotCamera, isBehindSkyline } from '@/domain/shot/framing';
 import { createHorizonProfileQuery, listAzimuthsDeg } from '@/domain/terrain/horizon-profile';
-import type { DiscBody } from '@/domain/terrain/upper-limb';
+import { computeDiscRadiusDeg, type DiscBody } from '@/domain/terrain/upper-limb';
 import { describeTerrainStatus } from '@/helpers/describe-terrain-status';
 import { formatAltitude } from '@/helpers/format-angle';
 import { useElementSize } from '@/hooks/use-element-size';
@@ -56,6 +56,10 @@ export const ShotPreview = ({ body, timeMs, subjectView }: ShotPreviewProps): Re
       altitudeDeg: -computeHorizonDipDeg(observer.heightAboveGroundM),
     }));
 
+  const isDiscHidden =
+    horizon.value !== null &&
+    isBehindSkyline(disc, computeDiscRadiusDeg(body, observer, timeMs), horizon.value);
+  const skyProps = { camera, body, observer, timeMs };
   const focalLength = formatFocalLength(lens.focalLengthMm);
   const description = t('shot.picture', {
     body: t(`astronomy.body.${body}`),
@@ -67,9 +71,10 @@ export const ShotPreview = ({ body, timeMs, subjectView }: ShotPreviewProps): Re
   return (
     <View testID="shot-preview" className="overflow-hidden rounded-card bg-surface" onLayout={handleLayout}>
       <View accessible role="img" aria-label={description} style={{ height: camera.height }}>
-        <ShotSky camera={camera} body={body} observer={observer} timeMs={timeMs} />
-        <ShotDisc camera={camera} body={body} observer={observer} timeMs={timeMs} />
+        <ShotSky {...skyProps} />
+        {!isDiscHidden && <ShotDisc {...skyProps} />}
         <ShotGround camera={camera} horizonProfile={horizonProfile} subjectView={subjectView} />
+        {isDiscHidden && <ShotDisc {...skyProps} isHidden />}
       </View>
       <View className="absolute inset-x-2 top-2 items-start gap-1">
         {horizon.status !== 'ready' && (
@@ -79,6 +84,7 @@ export const ShotPreview = ({ body, timeMs, subjectView }: ShotPreviewProps): Re
             label={t('shot.levelHorizon', { reason: describeTerrainStatus(horizon.status) })}
           />
         )}
+        {isDiscHidden && <Chip variant="floating" dotColor="danger" label={t(`shot.discHidden.${body}`)} />}
         {subjectView?.isHidden && <Chip variant="floating" dotColor="danger" label={t('shot.hidden')} />}
       </View>
       <View className="absolute inset-x-2 bottom-0 flex-row items-center justify-between gap-1">

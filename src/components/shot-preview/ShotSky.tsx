@@ -17,7 +17,7 @@ const SKY_COLORS: Record<LightCondition, [top: string, bottom: string]> = {
   day: ['#2b5f9e', '#8fb4d9'],
   goldenHour: ['#35508f', '#d19283'],
   twilight: ['#141c45', '#575391'],
-  night: ['#070a1a', '#222b4d'],
+  night: ['#0d1430', '#2a355e'],
 };
 
 const STEP_CHOICES_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60];

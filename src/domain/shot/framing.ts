@@ -46,3 +46,15 @@ export const computeFramedAzimuths = (lens: Lens, aim: HorizontalPosition): Azim
   const halfWidthDeg = Math.min(85, (0.6 * widthDeg) / Math.abs(Math.cos(toRadians(aim.altitudeDeg))));
   return { startDeg: aim.azimuthDeg - halfWidthDeg, endDeg: aim.azimuthDeg + halfWidthDeg };
 };
+
+/** Returns whether the whole disc is below the nearest point of `horizonProfile`, which must not be empty. */
+export const isBehindSkyline = (
+  disc: HorizontalPosition,
+  radiusDeg: number,
+  horizonProfile: HorizontalPosition[],
+): boolean => {
+  const gapsDeg = horizonProfile.map(({ azimuthDeg }) =>
+    Math.abs(normalizeSignedDeg(azimuthDeg - disc.azimuthDeg)),
+  );
+  return disc.altitudeDeg + radiusDeg < horizonProfile[gapsDeg.indexOf(Math.min(...gapsDeg))]!.altitudeDeg;
+};

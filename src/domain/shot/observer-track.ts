@@ -49,7 +49,8 @@ const DISTANCE_TOLERANCE_M = 0.005;
 const MAX_DISTANCE_RATIO = 1.5;
 
 /** The point moves fastest while the body is low. */
-const getStepMs = (altitudeDeg: number): number => (Math.abs(altitudeDeg) < 6 ? MINUTE_MS : 5 * MINUTE_MS);
+const getStepMs = (altitudeDeg: number): number =>
+  altitudeDeg > -3 && altitudeDeg < 15 ? MINUTE_MS : 5 * MINUTE_MS;
 
 export function* listTrackRays({ body, subject, camera, range }: TrackRequest): Job<TrackRay[], void> {
   const rays: TrackRay[] = [];

@@ -3,6 +3,7 @@ export const shot = {
   picture: '%{body} at %{azimuth}, altitude %{altitude}, through a %{focalLength} lens',
   levelHorizon: 'Level horizon · %{reason}',
   hidden: 'Terrain hides the subject',
+  discHidden: { sun: 'Terrain hides the sun', moon: 'Terrain hides the moon' },
   minutesLater: '+%{minutes} min',
   lens: {
     title: 'Lens and sensor',

@@ -29,7 +29,7 @@ export const FindScreen = (): ReactElement => {
     <Screen
       kind="tab"
       title={t('common.tabs.find')}
-      subtitle={t('find.subtitle', { name: usePinName() })}
+      subtitle={usePinName()}
       headerAccessory={isWide && modeControl}
     >
       {!isWide && modeControl}

@@ -8,15 +8,15 @@ import { t } from '@/i18n';
 
 interface QueryCardProps {
   title: string;
-  details: string[];
+  detail: string;
   onEdit: () => void;
 }
 
-export const QueryCard = ({ title, details, onEdit }: QueryCardProps): ReactElement => (
+export const QueryCard = ({ title, detail, onEdit }: QueryCardProps): ReactElement => (
   <Card>
     <ListRow
       title={title}
-      detail={details.join(' · ')}
+      detail={detail}
       leading={<Icon name="tune-variant" />}
       value={
         <AppText variant="label" color="accent">

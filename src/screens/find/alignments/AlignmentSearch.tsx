@@ -58,7 +58,7 @@ export const AlignmentSearch = (): ReactElement => {
     <>
       <QueryCard
         title={describeTarget(criteria, isAimed)}
-        details={describeLimits(criteria, period, formatter)}
+        detail={describeLimits(criteria, period, formatter)}
         onEdit={() => setIsEditing(true)}
       />
       {canAim && (
@@ -109,7 +109,13 @@ export const AlignmentSearch = (): ReactElement => {
         listHeader={listHeader}
         items={matches}
         getKey={getMatchKey}
-        renderRow={(match) => <MatchRow match={match} onPress={openMatch} />}
+        renderRow={(match) => (
+          <MatchRow
+            match={match}
+            isHidden={search.skyline?.hiddenTimesMs.has(match.timeMs) ?? false}
+            onPress={openMatch}
+          />
+        )}
       />
       {isEditing && <AlignmentForm onClose={() => setIsEditing(false)} />}
     </>

@@ -18,10 +18,12 @@ const DISC_SIZE = 32;
 
 interface MatchRowProps {
   match: AlignmentMatch;
+  /** Whether terrain covers the disc. */
+  isHidden: boolean;
   onPress: (match: AlignmentMatch) => void;
 }
 
-export const MatchRow = ({ match, onPress }: MatchRowProps): ReactElement => {
+export const MatchRow = ({ match, isHidden, onPress }: MatchRowProps): ReactElement => {
   const { formatAzimuth, formatDate, formatTime } = useFormatter();
   const observer = useObserver();
   const { body, timeMs, azimuthDeg, altitudeDeg, light, moonPhase } = match;
@@ -29,6 +31,13 @@ export const MatchRow = ({ match, onPress }: MatchRowProps): ReactElement => {
     <ListRow
       title={formatDate(timeMs)}
       detail={[formatTime(timeMs), formatAzimuth(azimuthDeg), formatAltitude(altitudeDeg)].join(' · ')}
+      badge={
+        isHidden && (
+          <AppText variant="caption" color="warning">
+            {t('find.results.hidden')}
+          </AppText>
+        )
+      }
       leading={
         body === 'moon' ? (
           <MoonDisc

@@ -2,9 +2,11 @@ import { useCallback, useMemo } from 'react';
 
 import { type AlignmentMatch, createMatch } from '@/domain/search/alignment-match';
 import { searchAlignments } from '@/domain/search/alignment-search';
+import { createMatchSkylineQuery, type MatchSkyline } from '@/domain/search/match-skyline';
 import { resolvePeriod, toTimeRange } from '@/domain/search/search-period';
 import { useJob } from '@/hooks/use-job';
 import { useObserver } from '@/hooks/use-observer';
+import { useTerrainQuery } from '@/hooks/use-terrain-query';
 import { useFindStore } from '@/stores/find.store';
 import { usePinStore } from '@/stores/pin.store';
 
@@ -16,6 +18,8 @@ export interface AlignmentSearchResult {
   matches: AlignmentMatch[];
   fraction: number;
   isTruncated: boolean;
+  /** Null until the search has ended with matches and the terrain has loaded. */
+  skyline: MatchSkyline | null;
   cancel: () => void;
   restart: () => void;
 }
@@ -39,5 +43,12 @@ export const useAlignmentSearch = (): AlignmentSearchResult => {
     () => alignments?.map((alignment) => createMatch(criteria.target, observer, alignment)) ?? [],
     [alignments, criteria.target, observer],
   );
-  return { status, matches, fraction, isTruncated, cancel, restart };
+  const hasFinalMatches = status !== 'running' && matches.length > 0;
+  const { value: skyline } = useTerrainQuery(
+    useMemo(
+      () => (hasFinalMatches ? () => createMatchSkylineQuery(criteria, observer, matches) : null),
+      [hasFinalMatches, criteria, observer, matches],
+    ),
+  );
+  return { status, matches, fraction, isTruncated, skyline, cancel, restart };
 };

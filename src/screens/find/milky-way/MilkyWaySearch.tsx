@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { showResultOnMap } from '@/actions/find';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
-import { Card } from '@/components/controls/Card';
 import { Icon } from '@/components/controls/Icon';
-import { ProgressBar } from '@/components/controls/ProgressBar';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { rankNights, searchMilkyWayNights, type ShootingNight } from '@/domain/search/milky-way-search';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -19,6 +17,7 @@ import { usePinStore } from '@/stores/pin.store';
 import { toNumberText } from '../number-text';
 import { QueryCard } from '../QueryCard';
 import { ResultsLayout } from '../ResultsLayout';
+import { SearchProgress } from '../SearchProgress';
 import { useTodayDate } from '../use-today-date';
 import { MilkyWayForm } from './MilkyWayForm';
 import { NightCalendar } from './NightCalendar';
@@ -50,12 +49,12 @@ export const MilkyWaySearch = (): ReactElement => {
     <>
       <QueryCard
         title={t('find.milkyWay.title', { altitude: `${toNumberText(minAltitudeDeg)}°` })}
-        details={[
+        detail={[
           t('find.milkyWay.conditions'),
           bearingRange
             ? `${formatAzimuth(bearingRange.startDeg, 0)} – ${formatAzimuth(bearingRange.endDeg, 0)}`
             : t('find.milkyWay.anyDirection'),
-        ]}
+        ].join(' · ')}
         onEdit={() => setIsEditing(true)}
       />
       {rankedNights.length > 0 && (
@@ -65,16 +64,7 @@ export const MilkyWaySearch = (): ReactElement => {
   );
 
   const renderListHeader = (): ReactElement => {
-    if (!result) {
-      return (
-        <Card className="my-1 gap-2 p-3.5">
-          <AppText variant="caption" color="secondary">
-            {t('find.searching')}
-          </AppText>
-          <ProgressBar label={t('find.searching')} fraction={progress ?? 0} />
-        </Card>
-      );
-    }
+    if (!result) return <SearchProgress fraction={progress ?? 0} />;
     if (result.length === 0) {
       return (
         <EmptyState

@@ -16,13 +16,15 @@ export const SubjectActions = (): ReactElement | null => {
     <View className="flex-row flex-wrap gap-2">
       <View className="grow">
         <ActionButton
+          isCompact
           label={t('find.here')}
-          isBusy={terrainStatus === 'loading'}
+          isDisabled={terrainStatus === 'loading'}
           onPress={() => findAlignmentsAt(top, terrainStatus !== 'ready')}
         />
       </View>
       <View className="grow">
         <ActionButton
+          isCompact
           variant="secondary"
           label={t('shot.stand.title')}
           onPress={() => openWhereToStand(target)}

@@ -41,9 +41,7 @@ const createLayers = (color: string, casingColor: string): OverlayLayer[] => [
     filter: ['==', ['geometry-type'], 'Point'],
     paint: {
       'circle-color': color,
-      'circle-radius': 3.5,
-      'circle-stroke-color': casingColor,
-      'circle-stroke-width': 1,
+      'circle-radius': 3.2,
     },
   },
 ];

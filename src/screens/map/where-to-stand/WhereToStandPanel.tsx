@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { openLineOfSight, revealBothPins } from '@/actions/secondary-pin';
+import { fitMapToPins, openLineOfSight } from '@/actions/secondary-pin';
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
 import { DiscBodyControl } from '@/components/controls/DiscBodyControl';
@@ -27,7 +27,7 @@ export const WhereToStandPanel = (): ReactElement => {
   }, [observerTrack]);
 
   const coveredHeight = useCamera((state) => state.viewport.insets.bottom);
-  useEffect(revealBothPins, [coveredHeight]);
+  useEffect(fitMapToPins, [coveredHeight]);
 
   return (
     <View testID="where-to-stand" className="gap-2">

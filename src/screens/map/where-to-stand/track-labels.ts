@@ -23,7 +23,9 @@ export const chooseLabeledPoints = (
     .sort((a, b) => a.gapPx - b.gapPx);
 
   const labeledPoints: TrackPoint[] = [];
-  for (const { point } of candidates) {
+  for (const { point, gapPx } of candidates) {
+    // The pin's drawing covers a label near it, but not the one below its own point.
+    if (gapPx > 0 && gapPx < MIN_SPACING_PX) continue;
     if (labeledPoints.length === MAX_LABEL_COUNT) break;
     if ([subject, ...labeledPoints].every((other) => measureGapPx(point, other) >= MIN_SPACING_PX))
       labeledPoints.push(point);
