@@ -20,3 +20,13 @@ export const subtractVectors = (a: Vector3, b: Vector3): Vector3 => {
   'worklet';
   return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
 };
+
+/** Returns the sum of the three axes, each scaled by its component of `weights`. */
+export const combineAxes = (weights: Vector3, xAxis: Vector3, yAxis: Vector3, zAxis: Vector3): Vector3 => {
+  'worklet';
+  return {
+    x: weights.x * xAxis.x + weights.y * yAxis.x + weights.z * zAxis.x,
+    y: weights.x * xAxis.y + weights.y * yAxis.y + weights.z * zAxis.y,
+    z: weights.x * xAxis.z + weights.y * yAxis.z + weights.z * zAxis.z,
+  };
+};
