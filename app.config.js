@@ -5,6 +5,10 @@ const { version } = require('./package.json');
 const APPLICATION_ID = 'app.ridgelight';
 const BACKGROUND_COLOR = '#0a0a0a';
 
+// expo-location and expo-sensors both write this text, and a false in either would delete it.
+const MOTION_PERMISSION =
+  'Ridgelight senses which way your phone points, to line up the sky with your camera.';
+
 const KML_DOCUMENT_TYPES = [
   {
     extension: 'kml',
@@ -123,9 +127,21 @@ module.exports = {
           'Ridgelight shows where you stand, and where the sun and moon will be from there.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_PERMISSION,
       },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission:
+          'Ridgelight draws the sun, moon and Milky Way over the view through your camera. Nothing is recorded.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_PERMISSION }],
+    ['expo-screen-orientation', { initialOrientation: 'DEFAULT' }],
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
   ],

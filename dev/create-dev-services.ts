@@ -6,6 +6,7 @@ import { createServerClient } from '@/services/server-client';
 import type { Services } from '@/services/services';
 import { createTerrainTileLoader } from '@/services/terrain-tile-loader';
 
+import { createSimulatedAr } from './ar/simulated-ar';
 import { createFakeBillingService } from './forecast/fake-billing.service';
 import { chooseSandboxOutcome } from './forecast/SandboxPaymentSheet';
 import { createSampleMapService } from './sample-map/sample-map.service';
@@ -22,6 +23,7 @@ export const createDevServices = (): Services => {
   const services = createServices(config);
   return {
     ...services,
+    ar: services.ar ?? createSimulatedAr(),
     billing: createFakeBillingService({
       chooseOutcome: chooseSandboxOutcome,
       notifyServer: (body) =>

@@ -54,6 +54,7 @@ const saveName = async (page, name) => {
 };
 
 const copyPlanLink = async (page) => {
+  await press(page, 'Map type and overlays');
   await press(page, 'Share this plan');
   await press(page, 'Copy link');
   await waitForText(page, 'Link copied');

@@ -7,3 +7,8 @@ declare module '*.jpg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.wasm' {
+  const assetId: number;
+  export default assetId;
+}

@@ -31,6 +31,17 @@ export const CREDITS: Credit[] = [
   { subject: 'Outlines and natural feature names', source: 'Natural Earth', license: 'Public domain' },
   { subject: 'Moon photograph', source: 'Clementine mosaic by NASA and USGS', license: 'Public domain' },
   { subject: 'Cloud forecast', source: 'Global Forecast System by NOAA', license: 'Public domain' },
+  {
+    subject: 'Stars, constellations and the Milky Way',
+    source:
+      'd3-celestial © 2015 Olaf Frohn, from XHIP, the IAU, the Saguaro Astronomy Club and José R. Vieira’s Milky Way outlines',
+    license: 'BSD 3-Clause',
+  },
+  {
+    subject: 'Light pollution estimate',
+    source: 'Modelled from NASA’s 2012 VIIRS night lights and GeoNames populations',
+    license: 'Public domain and CC BY 4.0',
+  },
   { subject: 'Typeface', source: 'Inter by Rasmus Andersson', license: 'SIL OFL 1.1' },
   { subject: 'Icons', source: 'Material Design Icons by Pictogrammers', license: 'Apache 2.0' },
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { SORT_ORDERS } from './locations/query-locations';
+import { DEFAULT_CALIBRATION, FIELD_OF_VIEW_LIMITS_DEG } from './sky/ar-camera';
 
 export const OBSERVER_HEIGHT_LIMITS_M = { min: 0, max: 1000 };
 export const SUBJECT_HEIGHT_LIMITS_M = { min: 0, max: 9000 };
@@ -31,6 +32,13 @@ export const settingsSchema = z.object({
   autoRotate: z.boolean().catch(false),
   shadowObjectHeightM: z.number().min(OBJECT_HEIGHT_LIMITS_M.min).max(OBJECT_HEIGHT_LIMITS_M.max).catch(100),
   isPinLocked: z.boolean().catch(false),
+  isNightMode: z.boolean().catch(false),
+  showsLightPollution: z.boolean().catch(false),
+  arFieldOfViewDeg: z
+    .number()
+    .min(FIELD_OF_VIEW_LIMITS_DEG.min)
+    .max(FIELD_OF_VIEW_LIMITS_DEG.max)
+    .catch(DEFAULT_CALIBRATION.fieldOfViewDeg),
   isRedScreen: z.boolean().catch(false),
   locationSortOrder: z.enum(SORT_ORDERS).catch('name'),
   dismissedHintIds: z.array(z.string()).catch([]),

@@ -1,6 +1,6 @@
 import { isBodyUp } from '@/domain/astronomy/body-events';
 import { computePosition } from '@/domain/astronomy/position';
-import type { Body, TimedPosition } from '@/domain/types';
+import type { Body, Observer, TimedPosition } from '@/domain/types';
 import { useTimeStore } from '@/stores/time.store';
 
 import { useObserver } from './use-observer';
@@ -10,8 +10,10 @@ export interface BodyPosition extends TimedPosition {
 }
 
 /** Returns the position at the selected time. The caller re-renders on every frame of a scrub: keep it small. */
-export const useBodyPosition = (body: Body): BodyPosition => {
-  const observer = useObserver();
+export const useObservedPosition = (body: Body, observer: Observer): BodyPosition => {
   const timeMs = useTimeStore((state) => state.selectedTimeMs);
   return { ...computePosition(body, observer, timeMs), isUp: isBodyUp(body, observer, timeMs) };
 };
+
+/** Returns useObservedPosition for the observer at the pin. */
+export const useBodyPosition = (body: Body): BodyPosition => useObservedPosition(body, useObserver());

@@ -7,7 +7,7 @@ import { usePinStore } from '@/stores/pin.store';
 import { useObserver } from './use-observer';
 import { useSelectedDate } from './use-selected-date';
 
-const getDayPlan = memoizeLast((observer: Observer, isoDate: string, timeZoneId: string) =>
+export const getDayPlan = memoizeLast((observer: Observer, isoDate: string, timeZoneId: string) =>
   computeDayPlan(observer, getLocalDayRange(isoDate, timeZoneId)),
 );
 

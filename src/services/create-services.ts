@@ -7,6 +7,7 @@ import { createStorage } from '@/storage/storage';
 import { useAccountStore } from '@/stores/account.store';
 
 import type { AppConfig } from './app-config';
+import { createArService } from './ar.adapter';
 import { createServerBillingService } from './billing.service';
 import { createCompassService } from './compass.adapter';
 import { createConnectivityService } from './connectivity.service';
@@ -34,6 +35,7 @@ export const createServices = (config: AppConfig): Services => {
   const server = config.serverUrl ? createServerClient(config.serverUrl) : null;
   return {
     ...storage,
+    ar: createArService(),
     billing: createServerBillingService(server, () => useAccountStore.getState().token),
     compass: createCompassService(),
     connectivity: createConnectivityService(),

@@ -1,6 +1,7 @@
 import type { Town } from '@/domain/places/town-table';
 import type { Storage } from '@/storage/storage';
 
+import type { ArService } from './ar.service';
 import type { BillingService } from './billing.service';
 import type { CompassService } from './compass.service';
 import type { ConnectivityService } from './connectivity.service';
@@ -19,6 +20,7 @@ import type { ServerClient } from './server-client';
 
 /** Every device and network boundary. A capability that the platform lacks is null. */
 export interface Services extends Storage {
+  ar: ArService | null;
   billing: BillingService;
   compass: CompassService | null;
   connectivity: ConnectivityService;

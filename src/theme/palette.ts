@@ -30,6 +30,16 @@ export const STANDARD_PALETTE = {
   dotCivil: '#60a5fa',
   dotNautical: '#6366f1',
   dotAstronomical: '#5b55c4',
+  skyNight: '#080a1c',
+  skyDay: '#1d3a5c',
+  milkyWayArm: '#8f86c9',
+  milkyWayCore: '#ffe6d6',
+  constellation: '#93c5fd',
+  glowDark: '#0b1033',
+  glowRural: '#1d4f91',
+  glowSuburban: '#2f9e77',
+  glowUrban: '#f0a02e',
+  glowCity: '#fff1d6',
 };
 
 export type ColorToken = keyof typeof STANDARD_PALETTE;
@@ -60,6 +70,13 @@ export const NIGHT_VISION_PALETTE: Palette = {
   raised: '#2b0101',
   surface: '#170000',
   screen: '#080000',
+  skyNight: '#0d0000',
+  skyDay: '#330000',
+  // The curve would give the two brightest bands the same red.
+  glowDark: '#140000',
+  glowRural: '#4d0000',
+  glowSuburban: '#850000',
+  glowUrban: '#bf0000',
 };
 
 /** Tailwind reads `accentFill` as `--color-accent-fill`, in classes such as `bg-accent-fill`. */

@@ -4,6 +4,7 @@ import { createServerBillingService } from '@/services/billing.service';
 import { createMapService } from '@/services/map.service';
 import { createStorage } from '@/storage/storage';
 
+import { createFakeAr } from './fake-ar';
 import { createFakeConnectivity } from './fake-connectivity';
 import { createFakeDevice } from './fake-device';
 import { createFakeDocuments } from './fake-documents';
@@ -19,6 +20,7 @@ import { openTestConnection } from './sqlite';
 /** Fakes for every boundary, over a real SQLite database. The first launch opens at 51.5, −0.13. */
 export const createFakeServices = (overrides = {}) => ({
   ...createStorage(openTestConnection),
+  ar: createFakeAr(),
   connectivity: createFakeConnectivity(),
   createUuid: randomUUID,
   device: createFakeDevice(),

@@ -57,6 +57,9 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePick
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 
+// Skia needs its native module. Tests read what the canvas is given through support/sky.ts.
+jest.mock('@/components/sky/SkiaSkyCanvas', () => ({ SkiaSkyCanvas: () => null }));
+
 // require.context is a Metro feature.
 jest.mock('@/route-context', () => ({
   routeContext: jest

@@ -68,6 +68,7 @@ describe('plan links', () => {
     ['Send to…', 'shareText', `https://ridgelight.test${PLAN_PATH}`],
   ])('"%s" gives the link that opened the plan', async (label, method, expectedLink) => {
     const { services } = await renderApp({ path: PLAN_PATH });
+    await press(/^Map type/);
     await press('Share this plan');
     await press(label);
     expect(services.handoff[method]).toHaveBeenCalledWith(expectedLink);

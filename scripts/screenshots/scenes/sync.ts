@@ -116,5 +116,11 @@ export const scenes: Scene[] = [
       await page.getByRole('searchbox').fill('Kath');
     },
   },
-  { name: 'share-plan', prepare: (page) => pressButton(page, 'Share this plan') },
+  {
+    name: 'share-plan',
+    prepare: async (page) => {
+      await pressButton(page, /^Map type/);
+      await pressButton(page, 'Share this plan');
+    },
+  },
 ];

@@ -4,7 +4,8 @@ import { Image, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
-import { STANDARD_PALETTE } from '@/theme/palette';
+
+import { RedFilter } from './RedFilter';
 
 interface MoonDiscProps {
   size: number;
@@ -30,11 +31,8 @@ export const MoonDisc = ({
   const dimensions = { width: size, height: size };
   return (
     <View aria-hidden style={[dimensions, { transform: [{ rotate: `${rotationDeg}deg` }] }]}>
-      <Image
-        source={moonTexture}
-        style={dimensions}
-        tintColor={palette === STANDARD_PALETTE ? undefined : palette.moon}
-      />
+      <Image source={moonTexture} style={dimensions} />
+      <RedFilter borderRadius={size / 2} />
       <View className="absolute inset-0" style={{ transform: [{ scaleX: isWaxing ? 1 : -1 }] }}>
         <Svg {...dimensions} viewBox="-1 -1 2 2">
           <Path d={getShadowPath(illuminationFraction)} fill={palette.input} opacity={0.84} />

@@ -65,6 +65,13 @@ export interface HillshadeOverlayProps {
   url: string;
 }
 
+export const SHADE_LAYER_ID = 'shade';
+
+export interface MapShadeProps {
+  color: string;
+  opacity: number;
+}
+
 export const HILLSHADE = {
   id: 'hillshade',
   exaggeration: 0.6,

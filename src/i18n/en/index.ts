@@ -17,3 +17,5 @@ export { terrain } from './terrain';
 export { forecast } from './forecast';
 export { find } from './find';
 export { shot } from './shot';
+export { ar } from './ar';
+export { sky } from './sky';

@@ -11,9 +11,12 @@ import { useMapType } from '@/hooks/use-map-type';
 import { useServices } from '@/hooks/use-services';
 import { mainCameraStore } from '@/stores/camera.store';
 import { type MapPanelId, useMapViewStore } from '@/stores/map-view.store';
+import { useSettingsStore } from '@/stores/settings.store';
 
 import { useHasPanelSheet } from './layout/map-panels';
 import { SubjectOverlay } from './line-of-sight/SubjectOverlay';
+import { LightPollutionOverlay } from './night/LightPollutionOverlay';
+import { useShowsLightPollution } from './night/use-shows-light-pollution';
 import { MyPositionDot } from './overlays/MyPositionDot';
 import { OfflineRegionOutlines } from './overlays/OfflineRegionOutlines';
 import { PlanOverlays } from './overlays/PlanOverlays';
@@ -35,6 +38,8 @@ interface PlannerMapProps {
 export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps): ReactElement {
   const { device } = useServices();
   const mapType = useMapType();
+  const isNightMode = useSettingsStore((state) => state.isNightMode);
+  const showsLightPollution = useShowsLightPollution();
   const hasPanelSheet = useHasPanelSheet();
   const panelId = useMapViewStore((state) => state.panelId);
   const dropPin = (coordinates: Coordinates): void => {
@@ -45,6 +50,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
   return (
     <BaseMap
       mapType={mapType}
+      isNightMode={isNightMode}
       showsStatus={false}
       cameraStore={mainCameraStore}
       insets={insets}
@@ -53,6 +59,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
     >
       {mapType === 'offline' && <OfflineRegionOutlines />}
       <MyPositionDot />
+      {showsLightPollution && <LightPollutionOverlay />}
       <SunlightOverlay />
       {!hasPanelSheet && <PlanOverlays />}
       <SavedLocationMarkers />

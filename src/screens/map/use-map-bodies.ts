@@ -1,17 +1,14 @@
 import { useMemo } from 'react';
 
 import type { Body } from '@/domain/types';
-import { useDayPlan } from '@/hooks/use-day-plan';
 
 import { type HorizonEvent, listHorizonEvents } from './horizon-events';
-
-const DAY_BODIES: Body[] = ['sun', 'moon'];
+import { usePinTimelineSource } from './timeline/timeline-source';
 
 /** Returns the bodies that the map and the timeline draw. */
-export const useMapBodies = (): Body[] => DAY_BODIES;
+export const useMapBodies = (): Body[] => usePinTimelineSource().bodies;
 
 export const useHorizonEvents = (): HorizonEvent[] => {
-  const plan = useDayPlan();
-  const bodies = useMapBodies();
+  const { plan, bodies } = usePinTimelineSource();
   return useMemo(() => listHorizonEvents(plan, bodies), [plan, bodies]);
 };

@@ -13,6 +13,7 @@ import { updateSettings, useSettingsStore } from '@/stores/settings.store';
 import { AccountSettings } from './AccountSettings';
 import { CalculationSettings } from './CalculationSettings';
 import { KeyboardShortcutSettings } from './KeyboardShortcutSettings';
+import { NightVisionSettings } from './NightVisionSettings';
 import { TimelineBandSettings } from './TimelineBandSettings';
 
 export const SettingsScreen = (): ReactElement => {
@@ -31,6 +32,7 @@ export const SettingsScreen = (): ReactElement => {
             onChange={(value) => updateSettings({ units: value })}
           />
         </Section>
+        <NightVisionSettings />
         <CalculationSettings />
         <TimelineBandSettings />
         <KeyboardShortcutSettings />

@@ -3,9 +3,15 @@ import { View } from 'react-native';
 
 import { MapStatus } from '@/components/map/MapStatus';
 import type { Insets } from '@/domain/geodesy/map-camera';
+import { useSettingsStore } from '@/stores/settings.store';
 
 import { LineOfSightButton } from '../line-of-sight/LineOfSightButton';
+import { LightPollutionLegend } from '../night/LightPollutionLegend';
+import { NightModeButton } from '../night/NightModeButton';
+import { NightToggles } from '../night/NightToggles';
+import { useShowsLightPollution } from '../night/use-shows-light-pollution';
 import { PinSunlightChip, SunlightLegend } from '../sunlight/SunlightLegend';
+import { ArButton } from './ArButton';
 import { CompassButton } from './CompassButton';
 import { ControlGroup } from './ControlGroup';
 import { MapHints } from './MapHints';
@@ -14,7 +20,6 @@ import { MapTypeNotice } from './MapTypeNotice';
 import { MyPositionButton } from './MyPositionButton';
 import { PinButtons } from './PinButtons';
 import { ShadowChip } from './ShadowChip';
-import { SharePlanButton } from './SharePlanButton';
 
 const PILL_CLASSES = 'top-2 rounded-full border border-raised bg-surface/95';
 
@@ -23,29 +28,34 @@ interface MapControlsProps {
 }
 
 /** The controls that float over the map's clear area. */
-export const MapControls = ({ insets }: MapControlsProps): ReactElement => (
-  <View pointerEvents="box-none" className="absolute" style={insets}>
-    <ControlGroup id="chips" className="bottom-14 left-3 items-start">
-      <SunlightLegend />
-      <ShadowChip />
-    </ControlGroup>
-    <ControlGroup id="pin" className={`left-3 ${PILL_CLASSES}`}>
-      <PinButtons />
-    </ControlGroup>
-    <ControlGroup id="tools" className={`right-3 ${PILL_CLASSES}`}>
-      <MapTypeButton />
-      <LineOfSightButton />
-      <SharePlanButton />
-    </ControlGroup>
-    <ControlGroup id="status" className="inset-x-16 top-2 max-w-md gap-1">
-      <MapHints />
-      <MapTypeNotice />
-      <MapStatus />
-      <PinSunlightChip />
-    </ControlGroup>
-    <ControlGroup id="actions" className="bottom-4 right-3 flex-row items-center gap-2">
-      <CompassButton />
-      <MyPositionButton />
-    </ControlGroup>
-  </View>
-);
+export const MapControls = ({ insets }: MapControlsProps): ReactElement => {
+  const isNightMode = useSettingsStore((state) => state.isNightMode);
+  const showsLightPollution = useShowsLightPollution();
+  return (
+    <View pointerEvents="box-none" className="absolute" style={insets}>
+      <ControlGroup id="chips" className="bottom-14 left-3 items-start">
+        <SunlightLegend />
+        {isNightMode ? <NightToggles /> : <ShadowChip />}
+      </ControlGroup>
+      <ControlGroup id="pin" className={`left-3 ${PILL_CLASSES}`}>
+        <PinButtons />
+      </ControlGroup>
+      <ControlGroup id="tools" className={`right-3 ${PILL_CLASSES}`}>
+        <MapTypeButton />
+        <NightModeButton />
+        <LineOfSightButton />
+      </ControlGroup>
+      <ControlGroup id="status" className="inset-x-16 top-2 max-w-md gap-1">
+        {showsLightPollution ? <LightPollutionLegend /> : <MapHints />}
+        <MapTypeNotice />
+        <MapStatus />
+        <PinSunlightChip />
+      </ControlGroup>
+      <ControlGroup id="actions" className="bottom-4 right-3 flex-row items-center gap-2">
+        <CompassButton />
+        <MyPositionButton />
+        <ArButton />
+      </ControlGroup>
+    </View>
+  );
+};

@@ -13,10 +13,11 @@ import { MapTypeGrid } from './MapTypeGrid';
 
 interface MapTypeSheetProps {
   onClose: () => void;
+  onShare: () => void;
 }
 
-/** The map types, then one row for each overlay. */
-export const MapTypeSheet = ({ onClose }: MapTypeSheetProps): ReactElement => {
+/** The map types, then one row for each overlay and tool. */
+export const MapTypeSheet = ({ onClose, onShare }: MapTypeSheetProps): ReactElement => {
   const { offlinePacks } = useServices();
   const openOfflineMaps = (): void => {
     onClose();
@@ -37,6 +38,12 @@ export const MapTypeSheet = ({ onClose }: MapTypeSheetProps): ReactElement => {
             onPress={openOfflineMaps}
           />
         )}
+        <ListRow
+          leading={<Icon name="share-variant-outline" />}
+          title={t('companion.share.action')}
+          hasChevron
+          onPress={onShare}
+        />
       </ListCard>
     </ModalSheet>
   );

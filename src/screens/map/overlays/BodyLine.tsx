@@ -11,15 +11,16 @@ import { BELOW_HORIZON_OPACITY, createAzimuthLayers, createAzimuthLine } from '.
 
 interface BodyLineProps {
   body: Body;
+  lineStyle?: 'solid' | 'dashed';
 }
 
 /** The direction of a body at the selected time. */
-export const BodyLine = ({ body }: BodyLineProps): ReactElement => {
+export const BodyLine = ({ body, lineStyle = 'dashed' }: BodyLineProps): ReactElement => {
   const id = `${body}-line`;
   const palette = usePalette();
   const pin = usePinStore((state) => state.primary);
   const { azimuthDeg, isUp } = useBodyPosition(body);
   const line = createAzimuthLine(pin, azimuthDeg, palette[body], isUp ? 1 : BELOW_HORIZON_OPACITY);
-  const layers = useMemo(() => createAzimuthLayers(id, palette, 'dashed'), [id, palette]);
+  const layers = useMemo(() => createAzimuthLayers(id, palette, lineStyle), [id, palette, lineStyle]);
   return <VectorOverlay id={id} data={createFeatureCollection([line])} layers={layers} />;
 };

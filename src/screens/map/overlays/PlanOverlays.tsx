@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useSettingsStore } from '@/stores/settings.store';
+
+import { SkyDome } from '../night/SkyDome';
 import { useMapBodies } from '../use-map-bodies';
 import { BodyLine } from './BodyLine';
 import { CompassRing } from './CompassRing';
@@ -7,9 +10,18 @@ import { EventLabels } from './EventLabels';
 import { EventLines } from './EventLines';
 import { ShadowLine } from './ShadowLine';
 
-/** The light of the selected day and time, drawn around the pin. */
+/** The light of the selected day and time, drawn around the pin. At night the sky dome replaces it. */
 export const PlanOverlays = (): ReactElement => {
   const bodies = useMapBodies();
+  const isNightMode = useSettingsStore((state) => state.isNightMode);
+  if (isNightMode) {
+    return (
+      <>
+        <BodyLine body="galacticCenter" lineStyle="solid" />
+        <SkyDome />
+      </>
+    );
+  }
   return (
     <>
       <ShadowLine />

@@ -5,6 +5,7 @@ import {
   type ScreenRect,
   type Viewport,
 } from '@/domain/geodesy/map-camera';
+import { doRectsOverlap } from '@/domain/math/rect';
 import type { Coordinates } from '@/domain/types';
 
 import { computeRingRadiusPx, projectOntoRing } from './ring-geometry';
@@ -23,9 +24,6 @@ interface LabelLayoutInput {
   /** Relative to the viewport's clear area. */
   controlRects: ScreenRect[];
 }
-
-const doRectsOverlap = (a: ScreenRect, b: ScreenRect): boolean =>
-  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
 /** Returns each label's distance along its line in pixels, or null when no free position is in view. */
 export const layOutLabels = ({

@@ -1,29 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { toSvgPath } from '@/helpers/svg-path';
-import { useDayPlan } from '@/hooks/use-day-plan';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePalette } from '@/hooks/use-palette';
 import { usePinStore } from '@/stores/pin.store';
 import { FONT_FAMILIES } from '@/theme/typography';
 
-import { useMapBodies } from '../use-map-bodies';
 import { LightBands } from './LightBands';
 import { CHART_HEIGHT, getAltitudeY, getHourTicksMs, getTimeX, HORIZON_Y } from './timeline-scale';
+import type { TimelineSource } from './timeline-source';
 
 interface DayChartProps {
+  source: TimelineSource;
   width: number;
 }
 
 /** The parts of the timeline that do not move with the selected time: bands, curves and hour labels. */
-export const DayChart = ({ width }: DayChartProps): ReactElement => {
+export const DayChart = ({ source: { bodies, plan, night }, width }: DayChartProps): ReactElement => {
   const palette = usePalette();
   const { formatHour } = useFormatter();
   const timeZoneId = usePinStore((state) => state.timeZoneId);
-  const bodies = useMapBodies();
-  const plan = useDayPlan();
   const getX = (timeMs: number): number => getTimeX(timeMs, plan.range, width);
 
   return (
@@ -38,6 +36,15 @@ export const DayChart = ({ width }: DayChartProps): ReactElement => {
             fill={palette.input}
             opacity={0.38}
           />
+          {night?.moonFreeRanges.map(({ startMs, endMs }) => {
+            const span = { x: getX(startMs), width: getX(endMs) - getX(startMs) };
+            return (
+              <G key={startMs} testID="moon-free-window">
+                <Rect {...span} height={HORIZON_Y} fill={palette.galacticCenter} opacity={0.16} />
+                <Rect {...span} height={3} fill={palette.accent} />
+              </G>
+            );
+          })}
           <Line
             x2={width}
             y1={HORIZON_Y}
@@ -64,7 +71,7 @@ export const DayChart = ({ width }: DayChartProps): ReactElement => {
         </Svg>
       </View>
       <Svg width={width} height={20}>
-        {getHourTicksMs(plan.range, timeZoneId).map((timeMs) => (
+        {getHourTicksMs(plan.range, timeZoneId, 3).map((timeMs) => (
           <SvgText
             key={timeMs}
             x={getX(timeMs)}

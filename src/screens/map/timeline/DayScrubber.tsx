@@ -7,28 +7,29 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { selectTime } from '@/actions/time';
 import { clamp } from '@/domain/math/numbers';
 import { MINUTE_MS, roundToMinute } from '@/domain/time/durations';
-import { useDayPlan } from '@/hooks/use-day-plan';
 import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { useServices } from '@/hooks/use-services';
 import { useTimeStore } from '@/stores/time.store';
 
-import { useHorizonEvents } from '../use-map-bodies';
+import { listHorizonEvents } from '../horizon-events';
 import { DayChart } from './DayChart';
 import { TimeCursor } from './TimeCursor';
 import { getTimeAtX, getTimeX } from './timeline-scale';
+import type { TimelineSource } from './timeline-source';
 import { TimeSlider } from './TimeSlider';
 
 const SNAP_DISTANCE_PX = 2;
 
 interface DayScrubberProps {
+  source: TimelineSource;
   width: number;
 }
 
 /** The whole day. A drag or a tap selects a minute, and snaps to a rise or set under the finger. */
-export const DayScrubber = ({ width }: DayScrubberProps): ReactElement => {
+export const DayScrubber = ({ source, width }: DayScrubberProps): ReactElement => {
   const { device } = useServices();
-  const { range } = useDayPlan();
-  const events = useHorizonEvents();
+  const { range } = source.plan;
+  const events = useMemo(() => listHorizonEvents(source.plan, source.bodies), [source]);
   const dragX = useSharedValue<number | null>(null);
 
   const scrubTo = useLatestCallback((x: number) => {
@@ -62,8 +63,8 @@ export const DayScrubber = ({ width }: DayScrubberProps): ReactElement => {
     <TimeSlider range={range} stepMinuteCount={15}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false}>
-          <DayChart width={width} />
-          <TimeCursor range={range} width={width} dragX={dragX} />
+          <DayChart source={source} width={width} />
+          <TimeCursor source={source} width={width} dragX={dragX} />
         </View>
       </GestureDetector>
     </TimeSlider>

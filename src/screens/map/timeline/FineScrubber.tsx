@@ -8,7 +8,6 @@ import { selectTime, stepMinutes } from '@/actions/time';
 import { AppText } from '@/components/controls/AppText';
 import { IconButton } from '@/components/controls/IconButton';
 import { floorToMinute, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
-import { useDayPlan } from '@/hooks/use-day-plan';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { usePalette } from '@/hooks/use-palette';
@@ -18,6 +17,7 @@ import { FONT_FAMILIES } from '@/theme/typography';
 
 import { LightBands } from './LightBands';
 import { CHART_HEIGHT, getTimeX } from './timeline-scale';
+import type { TimelineSource } from './timeline-source';
 import { TimeSlider } from './TimeSlider';
 
 const MINUTE_WIDTH_PX = 12;
@@ -26,10 +26,11 @@ const LABEL_INTERVAL_MS = 5 * MINUTE_MS;
 const STEP_BUTTONS_WIDTH = 2 * (44 + 6);
 
 interface FineScrubberProps {
+  source: TimelineSource;
   width: number;
 }
 
-const MinuteRuler = ({ width }: FineScrubberProps): ReactElement => {
+const MinuteRuler = ({ source, width }: FineScrubberProps): ReactElement => {
   const palette = usePalette();
   const { formatTime, formatTimeWithSeconds } = useFormatter();
   const timeMs = useTimeStore((state) => state.selectedTimeMs);
@@ -48,7 +49,7 @@ const MinuteRuler = ({ width }: FineScrubberProps): ReactElement => {
     <View>
       <View className="overflow-hidden rounded-control">
         <Svg width={width} height={CHART_HEIGHT}>
-          <LightBands lightPeriods={useDayPlan().lightPeriods} range={range} width={width} />
+          <LightBands lightPeriods={source.plan.lightPeriods} range={range} width={width} />
           <Path
             d={ticksMs
               .map(
@@ -83,7 +84,7 @@ const MinuteRuler = ({ width }: FineScrubberProps): ReactElement => {
 };
 
 /** A ruler of minutes that slides under a fixed cursor, between one-minute step buttons. */
-export const FineScrubber = ({ width }: FineScrubberProps): ReactElement => {
+export const FineScrubber = ({ source, width }: FineScrubberProps): ReactElement => {
   const startTimeMsRef = useRef(0);
   const startScrub = useLatestCallback(() => {
     startTimeMsRef.current = useTimeStore.getState().selectedTimeMs;
@@ -112,10 +113,10 @@ export const FineScrubber = ({ width }: FineScrubberProps): ReactElement => {
           onPress={() => stepMinutes(-1)}
         />
       </View>
-      <TimeSlider range={useDayPlan().range} stepMinuteCount={1}>
+      <TimeSlider range={source.plan.range} stepMinuteCount={1}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false}>
-            <MinuteRuler width={width - STEP_BUTTONS_WIDTH} />
+            <MinuteRuler source={source} width={width - STEP_BUTTONS_WIDTH} />
           </View>
         </GestureDetector>
       </TimeSlider>

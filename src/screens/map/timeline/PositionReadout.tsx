@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
 import { Icon, type IconName } from '@/components/controls/Icon';
-import type { Body } from '@/domain/types';
+import type { Body, Observer } from '@/domain/types';
 import { formatAltitude } from '@/helpers/format-angle';
-import { useBodyPosition } from '@/hooks/use-body-position';
+import { useObservedPosition } from '@/hooks/use-body-position';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
 
@@ -17,12 +17,13 @@ const BODY_ICONS: Record<Body, IconName> = {
 
 interface PositionReadoutProps {
   body: Body;
+  observer: Observer;
   hasName: boolean;
 }
 
 /** A body's azimuth and altitude at the selected time. */
-export const PositionReadout = ({ body, hasName }: PositionReadoutProps): ReactElement => {
-  const { azimuthDeg, altitudeDeg, isUp } = useBodyPosition(body);
+export const PositionReadout = ({ body, observer, hasName }: PositionReadoutProps): ReactElement => {
+  const { azimuthDeg, altitudeDeg, isUp } = useObservedPosition(body, observer);
   const name = t(`astronomy.body.${body}`);
   const position = `${useFormatter().formatAzimuth(azimuthDeg)} · ${formatAltitude(altitudeDeg)}`;
   return (
@@ -35,7 +36,7 @@ export const PositionReadout = ({ body, hasName }: PositionReadoutProps): ReactE
       <Icon name={BODY_ICONS[body]} size={14} color={body} />
       {hasName && (
         <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.1} className="pr-1">
-          {name}
+          {t(`sky.shortBody.${body}`)}
         </AppText>
       )}
       <AppText

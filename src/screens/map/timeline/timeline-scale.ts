@@ -20,11 +20,11 @@ export const getAltitudeY = (altitudeDeg: number): number => {
   return HORIZON_Y - (altitudeDeg / 90) * extentPx;
 };
 
-/** Returns the instants of every third wall-clock hour inside the range. They are uneven when the clocks change. */
-export const getHourTicksMs = (range: TimeRange, timeZoneId: string): number[] => {
-  const stepMs = 3 * HOUR_MS;
+/** Returns the instants of every `stepHourCount`-th wall-clock hour inside the range. They are uneven when the clocks change. */
+export const getHourTicksMs = (range: TimeRange, timeZoneId: string, stepHourCount: number): number[] => {
+  const stepMs = stepHourCount * HOUR_MS;
   const firstWallClockMs = (Math.floor(toWallClockMs(range.startMs, timeZoneId) / stepMs) + 1) * stepMs;
-  return Array.from({ length: 7 }, (_, index) =>
+  return Array.from({ length: 24 / stepHourCount - 1 }, (_, index) =>
     fromWallClockMs(firstWallClockMs + index * stepMs, timeZoneId),
   );
 };

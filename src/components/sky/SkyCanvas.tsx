@@ -1,0 +1,1 @@
+export { SkiaSkyCanvas as SkyCanvas } from './SkiaSkyCanvas';

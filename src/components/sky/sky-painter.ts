@@ -1,0 +1,63 @@
+import {
+  PaintStyle,
+  PointMode,
+  type SkCanvas,
+  type SkColor,
+  type SkFont,
+  type SkPaint,
+} from '@shopify/react-native-skia';
+
+import type { ScreenPoint, ScreenRect } from '@/domain/geodesy/map-camera';
+import { placeLabel } from '@/domain/sky/place-label';
+import type { SkyCamera } from '@/domain/sky/sky-camera';
+import type { ColorToken } from '@/theme/palette';
+
+/** What the drawing functions share during one frame. */
+export interface SkyPainter {
+  canvas: SkCanvas;
+  camera: SkyCamera;
+  paint: SkPaint;
+  font: SkFont;
+  colors: Record<ColorToken, SkColor>;
+  /** Grows as labels and markers are drawn. */
+  occupiedRects: ScreenRect[];
+}
+
+const BASELINE_OFFSET_PX = 11;
+
+/** Configures the shared paint. A `strokeWidthPx` of 0 fills. */
+export const preparePaint = (
+  { paint, colors }: SkyPainter,
+  color: ColorToken,
+  opacity: number,
+  strokeWidthPx: number,
+): SkPaint => {
+  'worklet';
+  paint.setColor(colors[color]);
+  paint.setAlphaf(opacity);
+  paint.setStyle(strokeWidthPx > 0 ? PaintStyle.Stroke : PaintStyle.Fill);
+  paint.setStrokeWidth(strokeWidthPx);
+  return paint;
+};
+
+export const drawLines = (painter: SkyPainter, lineEnds: ScreenPoint[], paint: SkPaint): void => {
+  'worklet';
+  if (lineEnds.length > 0) painter.canvas.drawPoints(PointMode.Lines, lineEnds, paint);
+};
+
+/** Draws `text` beside `point` with a dark outline, unless every position is taken. */
+export const drawLabel = (
+  painter: SkyPainter,
+  text: string,
+  point: ScreenPoint,
+  gapPx: number,
+  color: ColorToken,
+): void => {
+  'worklet';
+  const { canvas, camera, font, occupiedRects } = painter;
+  const widthPx = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((total, width) => total + width, 0);
+  const rect = placeLabel(point, widthPx, gapPx, camera, occupiedRects);
+  if (!rect) return;
+  canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, 'input', 0.55, 3), font);
+  canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, color, 1, 0), font);
+};
