@@ -50,7 +50,7 @@ describe('rate limits', () => {
 });
 
 describe('mail and logs', () => {
-  const email = 'ansel@example.com';
+  const email = 'photographer@example.com';
   const requestCode = () => api.send('POST', '/auth/code', { body: { email } });
   const failingMailer = {
     sendSignInCode: async (address) => {

@@ -30,6 +30,7 @@ const waitForMap = async (page: Page): Promise<void> => {
   const options = { timeout: MAP_TIMEOUT_MS };
   if (await page.locator('.web-map').last().isVisible())
     await page.locator('.web-map canvas').last().waitFor(options);
+  await page.waitForLoadState('networkidle');
   await page
     .getByLabel('Loading the map')
     .last()

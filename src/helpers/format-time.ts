@@ -11,7 +11,7 @@ export interface TimeFormatter {
   formatHour: (timeMs: number) => string;
   formatTimeRange: (range: TimeRange) => string;
   /** "Wed 19 May 2027". */
-  formatDate: (timeMs: number) => string;
+  formatDate: (timeMs: number, hasWeekday?: boolean) => string;
   /** "Wed 19 May". */
   formatShortDate: (timeMs: number) => string;
   /** "May 2027". */
@@ -59,9 +59,10 @@ export const createTimeFormatter = (timeZoneId: string, uses24HourClock: boolean
     return formatClock(wallClock, [wallClock.getUTCMinutes()]);
   };
 
-  const formatShortDate = (timeMs: number): string => {
+  const formatShortDate = (timeMs: number, hasWeekday = true): string => {
     const wallClock = toWallClock(timeMs);
-    return `${WEEKDAYS[wallClock.getUTCDay()]} ${wallClock.getUTCDate()} ${SHORT_MONTHS[wallClock.getUTCMonth()]}`;
+    const dayAndMonth = `${wallClock.getUTCDate()} ${SHORT_MONTHS[wallClock.getUTCMonth()]}`;
+    return hasWeekday ? `${WEEKDAYS[wallClock.getUTCDay()]} ${dayAndMonth}` : dayAndMonth;
   };
 
   const zoneName = timeZoneId.startsWith('Etc/')
@@ -70,14 +71,15 @@ export const createTimeFormatter = (timeZoneId: string, uses24HourClock: boolean
 
   return {
     formatTime,
-    formatShortDate,
+    formatShortDate: (timeMs) => formatShortDate(timeMs),
     formatTimeWithSeconds: (timeMs) => {
       const wallClock = toWallClock(Math.round(timeMs / SECOND_MS) * SECOND_MS);
       return formatClock(wallClock, [wallClock.getUTCMinutes(), wallClock.getUTCSeconds()]);
     },
     formatHour: (timeMs) => formatClock(toWallClock(timeMs), []),
     formatTimeRange: ({ startMs, endMs }) => `${formatTime(startMs)} – ${formatTime(endMs)}`,
-    formatDate: (timeMs) => `${formatShortDate(timeMs)} ${toWallClock(timeMs).getUTCFullYear()}`,
+    formatDate: (timeMs, hasWeekday) =>
+      `${formatShortDate(timeMs, hasWeekday)} ${toWallClock(timeMs).getUTCFullYear()}`,
     formatMonth: (timeMs) =>
       `${MONTHS[toWallClock(timeMs).getUTCMonth()]} ${toWallClock(timeMs).getUTCFullYear()}`,
     formatTimeZone: (timeMs) => `${zoneName} ${formatUtcOffset(timeMs, timeZoneId)}`,

@@ -14,11 +14,20 @@ interface ScreenProps {
   /** A tab has a large title. A pushed screen has a back button, and covers the tab bar. */
   kind: 'tab' | 'pushed';
   headerAccessory?: ReactNode;
+  /** Lets a map use the whole of a wide window. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** A titled screen inside the safe area. Put a ScreenScrollView or a virtualized list in it. */
-export const Screen = ({ title, subtitle, kind, headerAccessory, children }: ScreenProps): ReactElement => {
+export const Screen = ({
+  title,
+  subtitle,
+  kind,
+  headerAccessory,
+  isFullWidth = false,
+  children,
+}: ScreenProps): ReactElement => {
   const insets = useSafeAreaInsets();
   const isPushed = kind === 'pushed';
   return (
@@ -32,7 +41,7 @@ export const Screen = ({ title, subtitle, kind, headerAccessory, children }: Scr
           paddingBottom: isPushed ? insets.bottom : 0,
         }}
       >
-        <View className="w-full max-w-3xl flex-1">
+        <View className={`w-full flex-1 ${isFullWidth ? 'max-w-full' : 'max-w-3xl'}`}>
           <View className={`min-h-16 flex-row items-center gap-1 pr-4 ${isPushed ? 'pl-1' : 'pl-4'}`}>
             {isPushed && <IconButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
             <View className="flex-1">

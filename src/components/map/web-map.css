@@ -18,12 +18,17 @@
 
 .web-map [class*='-ctrl-bottom-right'] > [class*='-ctrl-attrib'] {
   margin: 0 0 8px 8px;
+  /* The round buttons take the right of this row. */
+  max-width: max(120px, 100vw - var(--map-inset-left) - 190px);
+  box-sizing: border-box;
   border-radius: 12px;
   background-color: rgb(var(--color-surface) / 0.8);
   color: rgb(var(--color-secondary));
   font:
-    10px/20px Inter_500Medium,
+    9px/11px Inter_500Medium,
     sans-serif;
+  align-content: center;
+  min-height: 24px;
 }
 
 .web-map [class*='-ctrl-attrib'] a {

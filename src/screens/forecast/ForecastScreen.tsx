@@ -40,7 +40,12 @@ const ForecastContent = (): ReactElement => {
 };
 
 export const ForecastScreen = (): ReactElement => (
-  <Screen kind="tab" title={t('forecast.title')} subtitle={t('forecast.subtitle', { place: usePinName() })}>
+  <Screen
+    isFullWidth={useSubscriptionStore((state) => state.subscription?.active)}
+    kind="tab"
+    title={t('forecast.title')}
+    subtitle={t('forecast.subtitle', { place: usePinName() })}
+  >
     <ForecastContent />
   </Screen>
 );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
@@ -15,15 +15,17 @@ import { PurchaseActions } from './PurchaseActions';
 import { SunsetIllustration } from './SunsetIllustration';
 import { useForecastRegion } from './use-forecast-region';
 
+const ILLUSTRATION_HEIGHT_FRACTION = 0.17;
 const FEATURES = ['scores', 'layer'] as const;
 
 export const Paywall = (): ReactElement => {
   const pin = usePinStore((state) => state.primary);
   const pinRegionId = useForecastRegion();
+  const illustrationHeight = useWindowDimensions().height * ILLUSTRATION_HEIGHT_FRACTION;
   return (
     <ScreenScrollView>
       <Card>
-        <View aria-hidden className="aspect-[2.6] max-h-56 w-full">
+        <View aria-hidden style={{ height: illustrationHeight }}>
           <SunsetIllustration />
         </View>
         <View className="gap-2 px-3.5 pb-3.5">

@@ -22,7 +22,7 @@ export const RegionEditorScreen = (): ReactElement => {
   const [styleType, setStyleType] = useState<OfflineStyleType>('street');
 
   return (
-    <Screen kind="pushed" title={t('offline.add')} subtitle={t('offline.editor.subtitle')}>
+    <Screen isFullWidth kind="pushed" title={t('offline.add')} subtitle={t('offline.editor.subtitle')}>
       <View className={`flex-1 gap-3 px-4 pb-3 ${isWide ? 'flex-row' : 'flex-col'}`}>
         <View className="min-h-40 flex-1 overflow-hidden rounded-card">
           <BaseMap

@@ -8,21 +8,25 @@ import { Quantity } from '@/components/controls/Quantity';
 import { WallClockPicker } from '@/components/forms/WallClockPicker';
 import { floorToMinute } from '@/domain/time/durations';
 import { fromWallClockMs, toWallClockMs } from '@/domain/time/utc-offset';
+import { useElementSize } from '@/hooks/use-element-size';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
 
+const MIN_WIDTH_FOR_WEEKDAY = 330;
+
 interface PickerButtonProps {
   mode: 'date' | 'time';
+  hasWeekday?: boolean;
 }
 
-const PickerButton = ({ mode }: PickerButtonProps): ReactElement => {
+const PickerButton = ({ mode, hasWeekday = true }: PickerButtonProps): ReactElement => {
   const { formatDate, formatTime } = useFormatter();
   const timeZoneId = usePinStore((state) => state.timeZoneId);
   const [pickerWallClockMs, setPickerWallClockMs] = useState<number | null>(null);
   const text = useTimeStore(({ selectedTimeMs, isFollowingNow }) => {
-    if (mode === 'date') return formatDate(selectedTimeMs);
+    if (mode === 'date') return formatDate(selectedTimeMs, hasWeekday);
     return formatTime(isFollowingNow ? floorToMinute(selectedTimeMs) : selectedTimeMs);
   });
 
@@ -75,26 +79,29 @@ const NowButton = (): ReactElement => {
   );
 };
 
-export const DateTimeRow = (): ReactElement => (
-  <View className="flex-row items-center">
-    <IconButton
-      icon="chevron-left"
-      label={t('map.previousDay')}
-      color="secondary"
-      onPress={() => stepDays(-1)}
-    />
-    <View className="-ml-2 flex-1 flex-row items-center justify-center">
-      <PickerButton mode="date" />
-      <PickerButton mode="time" />
-    </View>
-    <NowButton />
-    <View className="-ml-1.5">
+export const DateTimeRow = (): ReactElement => {
+  const [{ width }, handleLayout] = useElementSize({ width: MIN_WIDTH_FOR_WEEKDAY, height: 0 });
+  return (
+    <View className="flex-row items-center" onLayout={handleLayout}>
       <IconButton
-        icon="chevron-right"
-        label={t('map.nextDay')}
+        icon="chevron-left"
+        label={t('map.previousDay')}
         color="secondary"
-        onPress={() => stepDays(1)}
+        onPress={() => stepDays(-1)}
       />
+      <View className="-ml-2 flex-1 flex-row items-center justify-center">
+        <PickerButton mode="date" hasWeekday={width >= MIN_WIDTH_FOR_WEEKDAY} />
+        <PickerButton mode="time" />
+      </View>
+      <NowButton />
+      <View className="-ml-1.5">
+        <IconButton
+          icon="chevron-right"
+          label={t('map.nextDay')}
+          color="secondary"
+          onPress={() => stepDays(1)}
+        />
+      </View>
     </View>
-  </View>
-);
+  );
+};
