@@ -1,4 +1,5 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -18,3 +19,7 @@ export const writeAsset = (projectRelativePath: string, content: string | Uint8A
   writeFileSync(outputPath, content);
   console.log(`${projectRelativePath}: ${Math.round(Buffer.byteLength(content) / 1000)} kB`);
 };
+
+/** Loads a CommonJS file of a source package. The caller states its type, since type checks run without these packages. */
+export const requireSourceModule = <Exports>(packageRelativePath: string): Exports =>
+  createRequire(__filename)(resolveSourceFile(packageRelativePath)) as Exports;

@@ -27,6 +27,11 @@ export const CREDITS: Credit[] = [
     source: 'Mapbox Terrain-RGB, © Mapbox',
     license: 'Mapbox terms of service',
   },
+  {
+    subject: 'Solar eclipses',
+    source: 'Eclipse Predictions by Fred Espenak, NASA’s GSFC, through astronomy-bundle',
+    license: 'Free with credit, MIT',
+  },
   { subject: 'Place names', source: 'GeoNames', license: 'CC BY 4.0' },
   { subject: 'Outlines and natural feature names', source: 'Natural Earth', license: 'Public domain' },
   { subject: 'Moon photograph', source: 'Clementine mosaic by NASA and USGS', license: 'Public domain' },

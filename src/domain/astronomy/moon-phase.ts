@@ -1,5 +1,6 @@
-import { normalizeDeg, toDegrees, toRadians } from '../math/angles';
-import { computeAngleBetweenRad, computeLength, subtractVectors } from '../math/vector';
+import { normalizeDeg, toDegrees } from '../math/angles';
+import { computeAngleBetweenRad, computeDotProduct, computeLength, subtractVectors } from '../math/vector';
+import { DAY_MS } from '../time/durations';
 import type { Vector3 } from '../types';
 import { computeGeocentricVectorKm } from './ephemeris';
 
@@ -32,10 +33,17 @@ const INTERMEDIATE_PHASES: MoonPhaseName[] = [
 
 /** The moon gains about 6.1° on the sun in 12 hours, so a principal phase lasts one day. */
 const PRINCIPAL_PHASE_HALF_WIDTH_DEG = 6.1;
-const OBLIQUITY_RAD = toRadians(23.436);
 
-const computeEclipticLongitudeDeg = ({ x, y, z }: Vector3): number =>
-  toDegrees(Math.atan2(y * Math.cos(OBLIQUITY_RAD) + z * Math.sin(OBLIQUITY_RAD), x));
+/** Returns the moon's ecliptic longitude minus the sun's, in [0, 360). The sun's daily motion spans the ecliptic. */
+export const computeElongationDeg = (timeMs: number): number => {
+  const moon = computeGeocentricVectorKm('moon', timeMs);
+  const sun = computeGeocentricVectorKm('sun', timeMs);
+  const nextSun = computeGeocentricVectorKm('sun', timeMs + DAY_MS);
+  const ratio = computeDotProduct(nextSun, sun) / computeDotProduct(sun, sun);
+  const tangent = subtractVectors(nextSun, { x: sun.x * ratio, y: sun.y * ratio, z: sun.z * ratio });
+  const computeComponent = (axis: Vector3): number => computeDotProduct(moon, axis) / computeLength(axis);
+  return normalizeDeg(toDegrees(Math.atan2(computeComponent(tangent), computeComponent(sun))));
+};
 
 const getPhaseName = (elongationDeg: number): MoonPhaseName => {
   const nearestQuarter = Math.round(elongationDeg / 90);
@@ -50,7 +58,7 @@ export const computeMoonPhase = (timeMs: number): MoonPhase => {
   const moon = computeGeocentricVectorKm('moon', timeMs);
   const sun = computeGeocentricVectorKm('sun', timeMs);
   const phaseAngleRad = computeAngleBetweenRad(moon, subtractVectors(moon, sun));
-  const elongationDeg = normalizeDeg(computeEclipticLongitudeDeg(moon) - computeEclipticLongitudeDeg(sun));
+  const elongationDeg = computeElongationDeg(timeMs);
   return {
     name: getPhaseName(elongationDeg),
     illuminationFraction: (1 + Math.cos(phaseAngleRad)) / 2,

@@ -4,7 +4,7 @@ import { computeGeocentricVectorKm } from './ephemeris';
 import { computeEarthRotationRad } from './time-scales';
 
 export const EARTH_EQUATORIAL_RADIUS_KM = 6378.137;
-const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
+export const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 
 /** The terms of a position on the ellipsoid that do not change with time. */
 export interface Site {

@@ -41,3 +41,14 @@ export const findRoot = (
   }
   return estimate;
 };
+
+/** Finds a root between `start` and `end`, or returns null when `evaluate` has the same sign at both. */
+export const findRootBetween = (
+  evaluate: (argument: number) => number,
+  start: number,
+  end: number,
+  tolerance: number,
+): number | null => {
+  const bracket = { start, end, startValue: evaluate(start), endValue: evaluate(end) };
+  return bracket.startValue < 0 === bracket.endValue < 0 ? null : findRoot(evaluate, bracket, tolerance);
+};
