@@ -80,6 +80,7 @@ module.exports = {
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     intentFilters: [
       ...PLAN_LINK_HOSTS.map((host) => ({
         action: 'VIEW',
@@ -144,5 +145,7 @@ module.exports = {
     ['expo-screen-orientation', { initialOrientation: 'DEFAULT' }],
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
+    resolvePath('plugins/without-push-entitlement.js'),
+    'expo-notifications',
   ],
 };

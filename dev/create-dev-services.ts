@@ -11,6 +11,7 @@ import { createFakeBillingService } from './forecast/fake-billing.service';
 import { chooseSandboxOutcome } from './forecast/SandboxPaymentSheet';
 import { createSampleMapService } from './sample-map/sample-map.service';
 import { createSimulatedCompass } from './simulated-compass';
+import { createSimulatedNotifications } from './simulated-notifications';
 import { createSimulatedOfflinePacks } from './simulated-offline-packs';
 import { getStandInUrl } from './stand-in-url';
 
@@ -30,6 +31,7 @@ export const createDevServices = (): Services => {
         createServerClient(standInUrl).send({ method: 'PUT', path: '/sandbox/subscription', body }),
     }),
     compass: services.compass ?? createSimulatedCompass(),
+    notifications: services.notifications ?? createSimulatedNotifications(),
     offlinePacks: services.offlinePacks ?? createSimulatedOfflinePacks(),
     elevation: config.mapboxToken
       ? services.elevation

@@ -8,6 +8,7 @@ import { startOfflineRegions } from './offline-regions';
 import { startPin } from './pin';
 import { startCompass } from './position';
 import { startRecentSearches } from './recent-searches';
+import { startReminders } from './reminder-schedule';
 import { loadSession } from './session';
 import { startSettings } from './settings';
 import { startSync } from './sync/sync';
@@ -27,6 +28,7 @@ const STARTUP_STEPS: StartupStep[] = [
   startCompass,
   startOfflineRegions,
   startRecentSearches,
+  startReminders,
   startFind,
 ];
 

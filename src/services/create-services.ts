@@ -18,6 +18,7 @@ import { createHandoffService } from './handoff.service';
 import { createKeyboardService } from './keyboard.service';
 import { createMapService } from './map.service';
 import { createMapSources } from './map-sources';
+import { createNotificationService } from './notification.adapter';
 import { createOfflinePackService } from './offline-pack.adapter';
 import { createPngUri, decodePng, releasePngUri } from './png-codec';
 import { createPositionService } from './position.service';
@@ -50,6 +51,7 @@ export const createServices = (config: AppConfig): Services => {
     keyboard: createKeyboardService(),
     map: createMapService(config.mapboxToken),
     mapSources: createMapSources(config),
+    notifications: createNotificationService(),
     offlinePacks: createOfflinePackService(),
     overlayImages: { createUri: createPngUri, releaseUri: releasePngUri },
     position: createPositionService(),

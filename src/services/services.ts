@@ -12,6 +12,7 @@ import type { HandoffService } from './handoff.service';
 import type { KeyboardService } from './key-press';
 import type { MapService } from './map.service';
 import type { MapSources } from './map-sources';
+import type { NotificationService } from './notification.service';
 import type { OfflinePackService } from './offline-pack.service';
 import type { OverlayImageService } from './overlay-image.service';
 import type { PositionService } from './position.service';
@@ -34,6 +35,7 @@ export interface Services extends Storage {
   keyboard: KeyboardService | null;
   map: MapService;
   mapSources: MapSources;
+  notifications: NotificationService | null;
   offlinePacks: OfflinePackService | null;
   overlayImages: OverlayImageService;
   position: PositionService;

@@ -4,6 +4,7 @@ import { createDatabase, type Database, type SqlConnection } from './database';
 import { createLocationRepository, type LocationRepository } from './location.repository';
 import { createOfflineRegionRepository, type OfflineRegionRepository } from './offline-region.repository';
 import { createPreferenceRepository, type PreferenceRepository } from './preference.repository';
+import { createReminderRepository, type ReminderRepository } from './reminder.repository';
 import { createSyncRepository, type SyncRepository } from './sync.repository';
 
 export interface Storage {
@@ -13,6 +14,7 @@ export interface Storage {
   locationRepository: LocationRepository;
   offlineRegionRepository: OfflineRegionRepository;
   preferenceRepository: PreferenceRepository;
+  reminderRepository: ReminderRepository;
   syncRepository: SyncRepository;
 }
 
@@ -25,6 +27,7 @@ export const createStorage = (openConnection: () => Promise<SqlConnection>): Sto
     locationRepository: createLocationRepository(database),
     offlineRegionRepository: createOfflineRegionRepository(database),
     preferenceRepository: createPreferenceRepository(database),
+    reminderRepository: createReminderRepository(database),
     syncRepository: createSyncRepository(database),
   };
 };

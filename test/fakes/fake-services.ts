@@ -10,6 +10,7 @@ import { createFakeDevice } from './fake-device';
 import { createFakeDocuments } from './fake-documents';
 import { createFakeElevation } from './fake-elevation';
 import { createFakeHandoff } from './fake-handoff';
+import { createFakeNotifications } from './fake-notifications';
 import { createFakeOfflinePacks } from './fake-offline-packs';
 import { createFakeOverlayImages } from './fake-overlay-images';
 import { createFakeCompass, createFakePosition } from './fake-position';
@@ -34,6 +35,7 @@ export const createFakeServices = (overrides = {}) => ({
     openStreetMapTileUrl: 'https://tiles.test/{z}/{x}/{y}.png',
   },
   compass: createFakeCompass(),
+  notifications: createFakeNotifications(),
   offlinePacks: createFakeOfflinePacks(),
   overlayImages: createFakeOverlayImages(),
   position: createFakePosition(),

@@ -13,6 +13,7 @@ const VARIANT_CLASSES = {
 
 export interface IconButtonProps {
   icon: IconName;
+  iconSize?: number;
   label: string;
   onPress: () => void;
   /** `floating` and `primary` are the round buttons that sit over a map or a list. */
@@ -28,6 +29,7 @@ export const IconButton = ({
   label,
   onPress,
   variant = 'plain',
+  iconSize = variant === 'primary' ? 26 : 22,
   color = 'primary',
   isActive,
   isDisabled = false,
@@ -40,6 +42,6 @@ export const IconButton = ({
     onPress={onPress}
     className={`items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
   >
-    <Icon name={icon} size={variant === 'primary' ? 26 : 22} color={isActive ? 'accent' : color} />
+    <Icon name={icon} size={iconSize} color={isActive ? 'accent' : color} />
   </Pressable>
 );

@@ -19,3 +19,6 @@ export { find } from './find';
 export { shot } from './shot';
 export { ar } from './ar';
 export { sky } from './sky';
+export { eclipse } from './eclipse';
+export { events } from './events';
+export { reminders } from './reminders';

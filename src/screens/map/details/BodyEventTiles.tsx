@@ -6,6 +6,7 @@ import { ListCard } from '@/components/controls/Card';
 import { Icon } from '@/components/controls/Icon';
 import { ListRow } from '@/components/controls/ListRow';
 import { ValueTile } from '@/components/controls/ValueTile';
+import { ReminderBell } from '@/components/reminders/ReminderBell';
 import { findNextHorizonEvent } from '@/domain/astronomy/body-events';
 import type { Body, TimedPosition } from '@/domain/types';
 import { formatAngle, formatCompassPoint } from '@/helpers/format-angle';
@@ -55,6 +56,7 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
     timeMs,
     label: t(`astronomy.${kind}.${body}`),
     labelColor: EVENT_COLORS[body][kind],
+    reminderKind: `${body}${kind === 'rise' ? 'Rise' : 'Set'}` as const,
     detail: `${formatAzimuth(azimuthDeg)} ${formatCompassPoint(azimuthDeg)}`,
   });
   const tiles = [
@@ -64,6 +66,7 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
       timeMs,
       label: t('astronomy.transit'),
       labelColor: body,
+      reminderKind: null,
       detail: t(altitudeDeg < 0 ? 'details.below' : 'details.high', {
         angle: formatAngle(Math.abs(altitudeDeg)),
       }),
@@ -82,8 +85,15 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
         </ListCard>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {tiles.map(({ timeMs, ...tile }, index) => (
-          <ValueTile key={index} {...tile} value={formatTime(timeMs)} onPress={() => selectTime(timeMs)} />
+        {tiles.map(({ timeMs, reminderKind, ...tile }, index) => (
+          <View key={index} className="min-w-20 flex-1 flex-row">
+            <ValueTile {...tile} value={formatTime(timeMs)} onPress={() => selectTime(timeMs)} />
+            {reminderKind && (
+              <View className="absolute -right-2 -top-1">
+                <ReminderBell event={{ kind: reminderKind, timeMs }} iconSize={16} />
+              </View>
+            )}
+          </View>
         ))}
       </View>
       {horizonState === 'risesOrSets' && (rises.length === 0 || sets.length === 0) && (

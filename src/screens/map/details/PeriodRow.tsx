@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { selectTime } from '@/actions/time';
@@ -37,10 +37,12 @@ interface PeriodRowProps {
   period: TimeRange;
   /** The range that was searched. A period that touches one of its ends continues beyond it. */
   bounds: TimeRange;
+  /** A control for the start of the period. It is shown only when the period starts within `bounds`. */
+  startAccessory?: ReactNode;
 }
 
 /** A period with its duration. A tap on its start or its end selects that time. */
-export const PeriodRow = ({ title, color, period, bounds }: PeriodRowProps): ReactElement => {
+export const PeriodRow = ({ title, color, period, bounds, startAccessory }: PeriodRowProps): ReactElement => {
   const hasStart = period.startMs > bounds.startMs;
   const hasEnd = period.endMs < bounds.endMs;
   return (
@@ -54,6 +56,7 @@ export const PeriodRow = ({ title, color, period, bounds }: PeriodRowProps): Rea
           </AppText>
         )}
       </View>
+      {hasStart && startAccessory}
       {!hasStart && <AppText color="secondary">{t(hasEnd ? 'details.until' : 'details.allDay')}</AppText>}
       {hasStart && !hasEnd && <AppText color="secondary">{t('details.from')}</AppText>}
       {hasStart && <TimeButton timeMs={period.startMs} label={t('details.periodStart', { title })} />}

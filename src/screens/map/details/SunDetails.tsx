@@ -3,17 +3,21 @@ import type { ReactElement } from 'react';
 import { ListCard } from '@/components/controls/Card';
 import { ListRow } from '@/components/controls/ListRow';
 import { Section } from '@/components/controls/Section';
+import { ReminderBell } from '@/components/reminders/ReminderBell';
 import type { DayPlan } from '@/domain/astronomy/day-plan';
+import { createGoldenHourEvent } from '@/domain/reminders/resolve-reminder';
 import { TIMELINE_BANDS } from '@/domain/settings';
 import { getMidpointMs, sumDurationsMs } from '@/domain/time/time-range';
 import type { TimeRange } from '@/domain/types';
 import { formatDuration } from '@/helpers/format-time';
 import { useDayPlan } from '@/hooks/use-day-plan';
+import { useObserver } from '@/hooks/use-observer';
 import { t } from '@/i18n';
 import { BAND_DOT_COLORS } from '@/theme/astronomy-colors';
 
 import { HillClearanceCard } from '../hill-clearance/HillClearanceCard';
 import { BodyEventTiles } from './BodyEventTiles';
+import { EclipseCard } from './EclipseCard';
 import { PeriodRow } from './PeriodRow';
 import { PositionRow } from './PositionRow';
 
@@ -28,6 +32,7 @@ const getDayPart = (period: TimeRange, plan: DayPlan): (typeof DAY_PARTS)[number
 
 export const SunDetails = (): ReactElement => {
   const plan = useDayPlan();
+  const observer = useObserver();
   const { night, day } = plan.lightPeriods;
   const periods = TIMELINE_BANDS.flatMap((band) =>
     plan.lightPeriods[band].map((period) => ({ band, period })),
@@ -36,6 +41,7 @@ export const SunDetails = (): ReactElement => {
   return (
     <>
       <BodyEventTiles body="sun" />
+      <EclipseCard />
       <HillClearanceCard body="sun" />
       {DAY_PARTS.map((dayPart) => {
         const rows = periods.filter(({ period }) => getDayPart(period, plan) === dayPart);
@@ -50,6 +56,11 @@ export const SunDetails = (): ReactElement => {
                   color={BAND_DOT_COLORS[band]}
                   period={period}
                   bounds={plan.range}
+                  startAccessory={
+                    band === 'golden' && (
+                      <ReminderBell event={createGoldenHourEvent(observer, period.startMs)} iconSize={18} />
+                    )
+                  }
                 />
               ))}
             </ListCard>

@@ -1,0 +1,53 @@
+import { findEclipseAtTime } from '@/domain/eclipse/catalog';
+import { createPlanPath } from '@/domain/plan-link';
+import type { LocalNotification } from '@/domain/reminders/plan-schedule';
+import { computeTriggerTimeMs, type ReminderEvent, type ResolvedReminder } from '@/domain/reminders/reminder';
+import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
+import { t } from '@/i18n';
+
+import { createTimeFormatter, formatDuration, formatUtcOffset } from './format-time';
+
+export const describeEvent = ({ kind, timeMs }: ReminderEvent): string => {
+  const eclipse = kind === 'eclipse' && findEclipseAtTime(timeMs);
+  return t(eclipse ? `eclipse.title.${eclipse.type}` : `events.kind.${kind}`);
+};
+
+const formatLead = (leadMinutes: number): string => {
+  const leadMs = leadMinutes * MINUTE_MS;
+  return leadMs < DAY_MS ? formatDuration(leadMs) : t('events.days', { count: leadMs / DAY_MS });
+};
+
+/** "30 min before". */
+export const describeLead = (leadMinutes: number): string =>
+  leadMinutes === 0 ? t('reminders.atEventTime') : t('reminders.before', { lead: formatLead(leadMinutes) });
+
+/** "Sun 18 Jul 2027 · 16:45 UTC+1 · London", in the zone of the reminder's own place. */
+export const describeTimeAndPlace = (
+  { timeMs, timeZoneId, placeName }: ResolvedReminder,
+  uses24HourClock: boolean,
+): string => {
+  const { formatDate, formatTime } = createTimeFormatter(timeZoneId, uses24HourClock);
+  return `${formatDate(timeMs)} · ${formatTime(timeMs)} ${formatUtcOffset(timeMs, timeZoneId)} · ${placeName}`;
+};
+
+export const createReminderPath = ({ observer, timeMs, placeName }: ResolvedReminder): string =>
+  createPlanPath({ lat: observer.lat, lon: observer.lon, timeMs, name: placeName });
+
+export const createReminderNotification = (
+  reminder: ResolvedReminder,
+  uses24HourClock: boolean,
+): LocalNotification => {
+  const { leadMinutes, notificationId } = reminder.stored;
+  const name = describeEvent(reminder);
+  const event = reminder.kind === 'eclipse' ? t('reminders.eclipseMaximum', { name }) : name;
+  return {
+    id: notificationId,
+    triggerTimeMs: computeTriggerTimeMs(reminder.timeMs, leadMinutes),
+    title: t(leadMinutes === 0 ? 'reminders.notification.now' : 'reminders.notification.upcoming', {
+      event,
+      lead: formatLead(leadMinutes),
+    }),
+    body: describeTimeAndPlace(reminder, uses24HourClock),
+    path: createReminderPath(reminder),
+  };
+};

@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+
+import { openMapAtTime } from '@/actions/event-navigation';
+import { ActionButton } from '@/components/controls/ActionButton';
+import { createSite } from '@/domain/astronomy/site';
+import { computeEclipseView, computeSunRadiusDeg } from '@/domain/eclipse/besselian';
+import type { Eclipse } from '@/domain/eclipse/catalog';
+import type { LocalCircumstances } from '@/domain/eclipse/circumstances';
+import { t } from '@/i18n';
+import { usePinStore } from '@/stores/pin.store';
+
+import { ContactList } from './ContactList';
+import { EclipseSky } from './EclipseSky';
+import { EclipseStats } from './EclipseStats';
+import { SafetyNotice } from './SafetyNotice';
+import { SimulatorControls } from './SimulatorControls';
+import { SplitLayout } from './SplitLayout';
+
+interface SimulatorViewProps {
+  eclipse: Eclipse;
+  circumstances: LocalCircumstances;
+}
+
+export const SimulatorView = ({ eclipse: { model }, circumstances }: SimulatorViewProps): ReactElement => {
+  const [timeMs, setTimeMs] = useState(circumstances.visibleMaximum.timeMs);
+  const view = computeEclipseView(model, createSite(usePinStore((state) => state.primary)), timeMs);
+  return (
+    <SplitLayout
+      visual={
+        <>
+          <EclipseSky view={view} sunRadiusDeg={computeSunRadiusDeg(model)} />
+          <SimulatorControls circumstances={circumstances} timeMs={timeMs} onChange={setTimeMs} />
+        </>
+      }
+    >
+      <EclipseStats circumstances={circumstances} view={view} />
+      <ContactList circumstances={circumstances} onSelect={setTimeMs} />
+      <SafetyNotice circumstances={circumstances} />
+      <ActionButton
+        variant="secondary"
+        icon="map-outline"
+        label={t('eclipse.simulator.showOnMap')}
+        onPress={() => openMapAtTime(timeMs)}
+      />
+    </SplitLayout>
+  );
+};

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Screen } from '@/components/layout/Screen';
+import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
+import { useFormatter } from '@/hooks/use-formatter';
+import { usePinName } from '@/hooks/use-pin-name';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/i18n';
+
+import { CalendarList } from './CalendarList';
+import { EclipseList } from './EclipseList';
+import { ReminderList } from './ReminderList';
+
+const SECTIONS = ['calendar', 'eclipses', 'reminders'] as const;
+
+export const EventsScreen = (): ReactElement => {
+  const { notifications } = useServices();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('calendar');
+  const subtitle = `${usePinName()} · ${useFormatter().formatTimeZone(useCurrentMinuteMs())}`;
+  const options = SECTIONS.filter((value) => value !== 'reminders' || notifications).map((value) => ({
+    value,
+    label: t(`events.sections.${value}`),
+  }));
+  return (
+    <Screen kind="tab" title={t('common.tabs.events')} subtitle={subtitle}>
+      <View className="px-4 pb-2">
+        <SegmentedControl options={options} value={section} onChange={setSection} />
+      </View>
+      <View className="flex-1">
+        {section === 'calendar' && <CalendarList />}
+        {section === 'eclipses' && <EclipseList />}
+        {section === 'reminders' && <ReminderList onBrowse={() => setSection('calendar')} />}
+      </View>
+    </Screen>
+  );
+};

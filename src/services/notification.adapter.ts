@@ -1,0 +1,71 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+
+import { t } from '@/i18n';
+
+import type { NotificationService } from './notification.service';
+
+const CHANNEL_ID = 'reminders';
+
+/** Android 14 denies SCHEDULE_EXACT_ALARM by default. */
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
+
+/** The platforms report a trigger in different forms, so its time is also kept in the data. */
+const dataSchema = z
+  .object({ path: z.string(), triggerTimeMs: z.number() })
+  .catch({ path: '/', triggerTimeMs: 0 });
+
+export const createNotificationService = (): NotificationService | null => {
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  return {
+    needsExactAlarmAccess: Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL,
+    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    requestPermission: async () => {
+      // Android 13 shows its prompt only after a channel exists. iOS ignores this call.
+      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+        name: t('reminders.channelName'),
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+      return (await Notifications.requestPermissionsAsync()).granted;
+    },
+    listPending: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
+        id: identifier,
+        title: content.title ?? '',
+        body: content.body ?? '',
+        ...dataSchema.parse(content.data),
+      })),
+    schedule: async ({ id, title, body, path, triggerTimeMs }) => {
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { path, triggerTimeMs } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: triggerTimeMs,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    subscribeToTaps: (listener) => {
+      const handleResponse = ({ notification }: Notifications.NotificationResponse): void => {
+        Notifications.clearLastNotificationResponse();
+        listener(dataSchema.parse(notification.request.content.data).path);
+      };
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+};
