@@ -14,6 +14,7 @@ import { setTrackBody, useObserverTrackStore } from '@/stores/observer-track.sto
 import { usePinStore } from '@/stores/pin.store';
 
 import { openMap } from './navigation';
+import { setNightMode } from './night-mode';
 import { persistPreference } from './persist-preference';
 import { movePin } from './pin';
 import { revealBothPins } from './secondary-pin';
@@ -44,9 +45,10 @@ export const findAlignmentsAt = (top: HorizontalPosition, assumesLevelGround: bo
   router.navigate('/find');
 };
 
-/** Opens the map with its timeline at `timeMs`, and Details on `body`. */
+/** Opens the map with its timeline at `timeMs`, and Details on `body`. The galactic center needs night mode. */
 export const showResultOnMap = (body: Body, timeMs: number): void => {
   selectTime(timeMs);
+  if (body === 'galacticCenter') setNightMode(true);
   useMapViewStore.setState({ panelId: null, detailsBody: body });
   openMap();
 };

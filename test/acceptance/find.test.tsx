@@ -156,7 +156,7 @@ describe('the results', () => {
     expect((useTimeStore.getState().selectedTimeMs - firstTimeMs) / 60_000).toBeCloseTo(4, 0);
   });
 
-  it('stop arriving when the search is cancelled', async () => {
+  const cancelSearch = async () => {
     await renderApp({ now: NOW });
     // A clock that advances on each reading ends every slice after one step.
     let clockMs = 0;
@@ -165,8 +165,19 @@ describe('the results', () => {
     await press('Cancel');
     now.mockRestore();
     await waitForResults();
+  };
+
+  it('stop arriving when the search is cancelled', async () => {
+    await cancelSearch();
     expect(screen.getByText('Search cancelled before the end of your dates.')).toBeOnTheScreen();
     expect(screen.queryByText('Sun 21 Feb 2027')).not.toBeOnTheScreen();
+  });
+
+  it('arrive when a cancelled search runs again', async () => {
+    await cancelSearch();
+    await press('Search again');
+    await waitForResults();
+    expect(screen.getByText('Sun 21 Feb 2027')).toBeOnTheScreen();
   });
 });
 

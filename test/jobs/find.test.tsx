@@ -6,6 +6,7 @@ import { computePosition } from '@/domain/astronomy/position';
 import { measureGeodesic } from '@/domain/geodesy/geodesic';
 import { computeSubjectTopPosition } from '@/domain/terrain/line-of-sight';
 import { usePinStore } from '@/stores/pin.store';
+import { useSettingsStore } from '@/stores/settings.store';
 import { useTimeStore } from '@/stores/time.store';
 
 import { computeSeparationArcsec, createObserver } from '../support/astronomy';
@@ -49,6 +50,7 @@ it('the best Milky Way night next summer', async () => {
 
   const { observer, timeMs } = getPlan();
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(useSettingsStore.getState().isNightMode).toBe(true);
   expect(new Date(timeMs).toISOString()).toMatch(/^2027-0[67]/);
   expect(computeLightCondition(observer, timeMs)).toBe('night');
   expect(computePosition('galacticCenter', observer, timeMs).altitudeDeg).toBeGreaterThan(10);

@@ -67,10 +67,11 @@ export const scenes: Scene[] = [
       await runSearch(page, {
         Direction: '98.2',
         Tolerance: '1.5',
-        'Lowest altitude': '10.4',
-        'Highest altitude': '11.8',
+        'Lowest altitude': '12.9',
+        'Highest altitude': '13.7',
         'Least lit': '80',
       });
+      await page.getByRole('progressbar', { name: 'Searching' }).waitFor({ state: 'hidden' });
       await pressButton(page, /Change the order/);
       await waitForPreview(page);
     },

@@ -61,7 +61,7 @@ export const find = {
     truncated: 'Stopped at 200 matches, on %{date}. Narrow the search or start it later to see the rest.',
     cancelled: 'Search cancelled before the end of your dates.',
     hidden: 'Behind terrain',
-    allHidden: 'Terrain hides every match. The skyline is %{altitude} high there.',
+    allHidden: 'Terrain hides every match. The skyline is at %{altitude}.',
     raise: 'Search above it',
     restart: 'Search again',
     previous: 'Preview the previous match',

@@ -61,7 +61,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       <MyPositionDot />
       {showsLightPollution && <LightPollutionOverlay />}
       <SunlightOverlay />
-      {!hasPanelSheet && <PlanOverlays />}
+      {!hasPanelSheet && panelId !== 'whereToStand' && <PlanOverlays />}
       <SavedLocationMarkers />
       <ObserverTrackOverlay />
       <SubjectOverlay />

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/controls/AppText';
-import { Card } from '@/components/controls/Card';
+import { ValueRow } from '@/components/controls/ValueRow';
 import { measureGeodesic } from '@/domain/geodesy/geodesic';
 import type { Coordinates } from '@/domain/types';
 import { formatAltitude } from '@/helpers/format-angle';
@@ -31,18 +29,5 @@ export const MeasurementCard = ({ subject, elevationAngleDeg }: MeasurementCardP
       value: elevationAngleDeg === null ? MISSING_VALUE : formatAltitude(elevationAngleDeg),
     },
   ];
-  return (
-    <Card className="flex-row flex-wrap gap-x-3 gap-y-1 p-3">
-      {measurements.map(({ label, value }) => (
-        <View key={label} accessible role="group" aria-label={`${label} ${value}`} className="grow">
-          <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
-            {label}
-          </AppText>
-          <AppText variant="heading" maxFontSizeMultiplier={1.3}>
-            {value}
-          </AppText>
-        </View>
-      ))}
-    </Card>
-  );
+  return <ValueRow values={measurements} />;
 };

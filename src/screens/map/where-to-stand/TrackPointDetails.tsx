@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
 import { IconButton } from '@/components/controls/IconButton';
-import { ValueTile } from '@/components/controls/ValueTile';
+import { ValueRow } from '@/components/controls/ValueRow';
 import type { TrackPoint } from '@/domain/shot/observer-track';
 import type { DiscBody } from '@/domain/terrain/upper-limb';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -51,11 +51,13 @@ export const TrackPointDetails = ({ body, points }: TrackPointDetailsProps): Rea
 
   return (
     <>
-      <View className="flex-row gap-2">
-        <ValueTile label={t('terrain.sight.distance')} value={formatDistance(point.distanceM)} />
-        <ValueTile label={t(`shot.stand.discSize.${body}`)} value={formatHeight(point.discSizeM)} />
-        <ValueTile label={t('shot.stand.leeway')} value={`±${formatHeight(point.leewayM)}`} />
-      </View>
+      <ValueRow
+        values={[
+          { label: t('terrain.sight.distance'), value: formatDistance(point.distanceM) },
+          { label: t(`shot.stand.discSize.${body}`), value: formatHeight(point.discSizeM) },
+          { label: t('shot.stand.leeway'), value: `±${formatHeight(point.leewayM)}` },
+        ]}
+      />
       <View className="flex-row items-center gap-2">
         <IconButton
           variant="floating"

@@ -45,7 +45,7 @@ export const WhereToStandPanel = (): ReactElement => {
       </View>
       <DiscBodyControl value={body} onChange={setTrackBody} />
       {/* Every state has about the same height, so the map does not move between them. */}
-      <View className="min-h-[124px] gap-2">
+      <View className="min-h-[118px] gap-2">
         {observerTrack === null && (
           <Card className="grow items-center justify-center gap-1">
             <Spinner />
