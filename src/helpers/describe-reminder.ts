@@ -21,13 +21,13 @@ const formatLead = (leadMinutes: number): string => {
 export const describeLead = (leadMinutes: number): string =>
   leadMinutes === 0 ? t('reminders.atEventTime') : t('reminders.before', { lead: formatLead(leadMinutes) });
 
-/** "Sun 18 Jul 2027 · 16:45 UTC+1 · London", in the zone of the reminder's own place. */
+/** "Sun 18 Jul 2027 · 16:45 UTC+1" in the zone of the reminder's own place, and that place on a second line. */
 export const describeTimeAndPlace = (
   { timeMs, timeZoneId, placeName }: ResolvedReminder,
   uses24HourClock: boolean,
 ): string => {
   const { formatDate, formatTime } = createTimeFormatter(timeZoneId, uses24HourClock);
-  return `${formatDate(timeMs)} · ${formatTime(timeMs)} ${formatUtcOffset(timeMs, timeZoneId)} · ${placeName}`;
+  return `${formatDate(timeMs)} · ${formatTime(timeMs)} ${formatUtcOffset(timeMs, timeZoneId)}\n${placeName}`;
 };
 
 export const createReminderPath = ({ observer, timeMs, placeName }: ResolvedReminder): string =>

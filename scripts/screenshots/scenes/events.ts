@@ -55,7 +55,14 @@ export const scenes: Scene[] = [
     await setReminder(page, 'Apogee', '1 day before');
     await pressTab(page, 'Reminders');
   }),
-  createScene('events-details-bells', openDetails, { now: '2027-08-02T01:00:00Z' }),
+  createScene(
+    'events-details-bells',
+    async (page) => {
+      await openDetails(page);
+      await page.getByRole('button', { name: /^Remind me: Sunrise/ }).waitFor();
+    },
+    { now: '2027-08-02T01:00:00Z' },
+  ),
   createScene('eclipse-path', openNextEclipse),
   createScene('eclipse-not-visible', openNextEclipse, { path: '/plan?lat=-33.87&lon=151.21&name=Sydney' }),
   createScene('eclipse-polar-path', undefined, { path: '/eclipse/2026-08-12' }),

@@ -5,7 +5,6 @@ import Svg from 'react-native-svg';
 import { AppText } from '@/components/controls/AppText';
 import { EclipseDiscs } from '@/components/drawings/EclipseDiscs';
 import { computeObscurationFraction, type EclipseView } from '@/domain/eclipse/besselian';
-import { isSunUp } from '@/domain/eclipse/circumstances';
 import { formatObscuration } from '@/helpers/describe-eclipse';
 import { formatAngle } from '@/helpers/format-angle';
 import { useColorFilter } from '@/hooks/use-color-filter';
@@ -31,7 +30,9 @@ export const EclipseSky = ({ view, sunRadiusDeg }: EclipseSkyProps): ReactElemen
   const skyColor = useColorFilter()(computeSkyColor(obscurationFraction, altitudeDeg));
   const sunRadiusPx = Math.min(width, height) / VIEW_SIZE_RADII;
   const horizon = placeHorizon(altitudeDeg, (height / sunRadiusPx) * sunRadiusDeg);
-  const trueScaleLabel = t(isSunUp(view) ? 'eclipse.simulator.horizon' : 'eclipse.belowHorizon');
+  const trueScaleLabel = t(
+    altitudeDeg > -sunRadiusDeg ? 'eclipse.simulator.horizon' : 'eclipse.belowHorizon',
+  );
 
   return (
     <View

@@ -33,7 +33,7 @@ interface CentralLineRowProps {
 
 const CentralLineRow = ({ pin, nearestPoint }: CentralLineRowProps): ReactElement => {
   const units = useSettingsStore((state) => state.units);
-  const row = { leading: <Icon name="map-marker-distance" size={34} />, title: t('eclipse.centralLine') };
+  const row = { leading: <Icon name="map-marker-distance" size={26} />, title: t('eclipse.centralLine') };
   if (measureGeodesic(pin, nearestPoint).distanceM < ON_LINE_DISTANCE_M)
     return <ListRow {...row} detail={t('eclipse.onCentralLine')} />;
   return (
@@ -69,9 +69,9 @@ export const PathView = ({ localEclipse }: PathViewProps): ReactElement => {
         <ListRow
           leading={
             circumstances ? (
-              <EclipseIcon type={circumstances.visibleType} size={34} />
+              <EclipseIcon type={circumstances.visibleType} size={26} />
             ) : (
-              <Icon name="eye-off-outline" size={34} />
+              <Icon name="eye-off-outline" size={26} />
             )
           }
           title={describeLocalEclipse(localEclipse)}

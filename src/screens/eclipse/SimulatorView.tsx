@@ -6,6 +6,8 @@ import { createSite } from '@/domain/astronomy/site';
 import { computeEclipseView, computeSunRadiusDeg } from '@/domain/eclipse/besselian';
 import type { Eclipse } from '@/domain/eclipse/catalog';
 import type { LocalCircumstances } from '@/domain/eclipse/circumstances';
+import { clamp } from '@/domain/math/numbers';
+import { MINUTE_MS } from '@/domain/time/durations';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 
@@ -16,13 +18,23 @@ import { SafetyNotice } from './SafetyNotice';
 import { SimulatorControls } from './SimulatorControls';
 import { SplitLayout } from './SplitLayout';
 
+/** At middle latitudes the whole disc is above the horizon this long after sunrise or before sunset. */
+const HORIZON_MARGIN_MS = 5 * MINUTE_MS;
+
+/** Returns the visible maximum, moved off the horizon when the ground would hide a partial eclipse. */
+const getInitialTimeMs = ({ c1, c4, maximum, visibleMaximum, visibleType }: LocalCircumstances): number => {
+  if (visibleType !== 'partial') return visibleMaximum.timeMs;
+  const offsetMs = Math.sign(visibleMaximum.timeMs - maximum.timeMs) * HORIZON_MARGIN_MS;
+  return clamp(visibleMaximum.timeMs + offsetMs, c1.timeMs, c4.timeMs);
+};
+
 interface SimulatorViewProps {
   eclipse: Eclipse;
   circumstances: LocalCircumstances;
 }
 
 export const SimulatorView = ({ eclipse: { model }, circumstances }: SimulatorViewProps): ReactElement => {
-  const [timeMs, setTimeMs] = useState(circumstances.visibleMaximum.timeMs);
+  const [timeMs, setTimeMs] = useState(() => getInitialTimeMs(circumstances));
   const view = computeEclipseView(model, createSite(usePinStore((state) => state.primary)), timeMs);
   return (
     <SplitLayout

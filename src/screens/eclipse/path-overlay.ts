@@ -41,12 +41,12 @@ export const createPathLayers = (palette: Palette): OverlayLayer[] => [
   {
     ...selectPart('partialZone'),
     type: 'fill',
-    paint: { 'fill-color': palette.sun, 'fill-opacity': 0.085, 'fill-antialias': false },
+    paint: { 'fill-color': palette.sun, 'fill-opacity': 0.04, 'fill-antialias': false },
   },
   {
     ...selectPart('band'),
     type: 'fill',
-    paint: { 'fill-color': palette.dotNautical, 'fill-opacity': 0.6, 'fill-antialias': false },
+    paint: { 'fill-color': palette.dotNautical, 'fill-opacity': 0.38, 'fill-antialias': false },
   },
   {
     ...selectPart('bandOutline'),

@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
-import { ListCard } from '@/components/controls/Card';
 import { Chip } from '@/components/controls/Chip';
-import { Section } from '@/components/controls/Section';
 import { createCalendar, EVENT_GROUPS, type EventGroup, getLastCalendarYear } from '@/domain/events/calendar';
 import { getLocalDate } from '@/domain/time/local-day';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -14,8 +11,8 @@ import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
 
 import { EventRow } from './EventRow';
-import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from './list-style';
 import { NextEclipseCard } from './NextEclipseCard';
+import { SectionedList } from './SectionedList';
 
 const INITIAL_MONTH_COUNT = 3;
 
@@ -38,7 +35,11 @@ export const CalendarList = (): ReactElement => {
       }),
     [firstDate, timeZoneId, pin, selectedGroups],
   );
-  const months = useMemo(() => readMonths(monthCount), [readMonths, monthCount]);
+  const sections = useMemo(
+    () =>
+      readMonths(monthCount).map(({ startMs, events }) => ({ title: formatMonth(startMs), rows: events })),
+    [readMonths, monthCount, formatMonth],
+  );
 
   const selectGroups = (groups: EventGroup[]): void => {
     setSelectedGroups(groups);
@@ -52,14 +53,10 @@ export const CalendarList = (): ReactElement => {
     );
 
   return (
-    <FlashList
+    <SectionedList
       testID="calendar"
-      data={months}
-      keyExtractor={({ startMs }) => String(startMs)}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      onEndReached={() => setMonthCount(months.length + 1)}
-      onEndReachedThreshold={1}
+      sections={sections}
+      onEndReached={() => setMonthCount(sections.length + 1)}
       ListHeaderComponent={
         <View className="gap-1 pt-1">
           <NextEclipseCard />
@@ -80,20 +77,10 @@ export const CalendarList = (): ReactElement => {
           </ScrollView>
         </View>
       }
-      renderItem={({ item }) => (
-        <View className="pb-3">
-          <Section title={formatMonth(item.startMs)}>
-            <ListCard>
-              {item.events.map((event, index) => (
-                <EventRow key={index} event={event} />
-              ))}
-            </ListCard>
-          </Section>
-        </View>
-      )}
+      renderRow={(event) => <EventRow event={event} />}
       ListFooterComponent={
-        months.length < monthCount ? (
-          <AppText color="secondary" className="text-center">
+        sections.length < monthCount ? (
+          <AppText color="secondary" className="pt-4 text-center">
             {t('events.end', { year: getLastCalendarYear() })}
           </AppText>
         ) : null

@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { openEclipse } from '@/actions/event-navigation';
-import { ListCard } from '@/components/controls/Card';
 import { Chip } from '@/components/controls/Chip';
 import { ListRow } from '@/components/controls/ListRow';
-import { Section } from '@/components/controls/Section';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { ReminderBell } from '@/components/reminders/ReminderBell';
 import { listEclipses } from '@/domain/eclipse/catalog';
@@ -20,7 +17,7 @@ import { usePinStore } from '@/stores/pin.store';
 
 import { Countdown } from './Countdown';
 import { EventIcon } from './EventIcon';
-import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from './list-style';
+import { type ListSection, SectionedList } from './SectionedList';
 import { VisibilityBadge } from './VisibilityBadge';
 
 interface EclipseRowProps {
@@ -34,7 +31,7 @@ const EclipseRow = ({ localEclipse }: EclipseRowProps): ReactElement => {
     <ListRow
       leading={<EventIcon event={event} />}
       title={t(`eclipse.title.${eclipse.type}`)}
-      detail={`${useFormatter().formatDate(timeMs)} · ${describeEclipseRegion(eclipse)}`}
+      detail={`${useFormatter().formatDate(timeMs)}\n${describeEclipseRegion(eclipse)}`}
       badge={<VisibilityBadge localEclipse={localEclipse} />}
       value={<Countdown timeMs={timeMs} />}
       accessory={<ReminderBell event={event} />}
@@ -44,10 +41,7 @@ const EclipseRow = ({ localEclipse }: EclipseRowProps): ReactElement => {
 };
 
 /** Groups the coming eclipses by year, followed by the past ones. */
-const groupEclipses = (
-  eclipses: LocalEclipse[],
-  nowMs: number,
-): { title: string; rows: LocalEclipse[] }[] => {
+const groupEclipses = (eclipses: LocalEclipse[], nowMs: number): ListSection<LocalEclipse>[] => {
   const pastTitle = t('eclipse.past');
   const getTitle = ({ eclipse }: LocalEclipse): string =>
     eclipse.model.range.endMs < nowMs ? pastTitle : eclipse.id.slice(0, 4);
@@ -71,11 +65,8 @@ export const EclipseList = (): ReactElement => {
   );
 
   return (
-    <FlashList
-      data={sections}
-      keyExtractor={({ title }) => title}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+    <SectionedList
+      sections={sections}
       ListHeaderComponent={
         <View className="flex-row gap-1.5">
           <Chip
@@ -90,17 +81,7 @@ export const EclipseList = (): ReactElement => {
           />
         </View>
       }
-      renderItem={({ item }) => (
-        <View className="pb-3">
-          <Section title={item.title}>
-            <ListCard>
-              {item.rows.map((row, index) => (
-                <EclipseRow key={index} localEclipse={row} />
-              ))}
-            </ListCard>
-          </Section>
-        </View>
-      )}
+      renderRow={(row) => <EclipseRow localEclipse={row} />}
       ListEmptyComponent={
         <EmptyState title={t('eclipse.noneVisible.title')} message={t('eclipse.noneVisible.message')} />
       }
