@@ -51,18 +51,30 @@ export const parseHexColor = (hexColor: string): [red: number, green: number, bl
   parseInt(hexColor.slice(5, 7), 16),
 ];
 
-/** Maps a color to a red of similar brightness. The curve lifts mid-tones, which keeps secondary text legible. */
-export const toNightVisionColor = (hexColor: string): string => {
+/** Lifts mid-tones, which keeps secondary text legible. */
+const FOREGROUND_GAIN = 1.5;
+
+/** Keeps large areas dim, and below any line or text that is drawn on them. */
+const AREA_GAIN = 0.62;
+
+/** Maps a color to a red whose level is its brightness times `gain`. */
+const toRed = (hexColor: string, gain: number): string => {
   const [red, green, blue] = parseHexColor(hexColor);
   const brightness = (Math.max(red, green, blue) + 0.3 * red + 0.59 * green + 0.11 * blue) / 510;
-  const level = Math.round(255 * Math.min(1, brightness * 1.5));
+  const level = Math.round(255 * Math.min(1, brightness * gain));
   const toHex = (channel: number): string => Math.round(channel).toString(16).padStart(2, '0');
   return `#${toHex(level)}${toHex(level * 0.2 * brightness)}${toHex(level * 0.15 * brightness)}`;
 };
 
+/** Maps a color of an illustration to red. */
+export const toNightVisionColor = (hexColor: string): string => toRed(hexColor, AREA_GAIN);
+
 export const NIGHT_VISION_PALETTE: Palette = {
   ...(Object.fromEntries(
-    Object.entries(STANDARD_PALETTE).map(([token, hexColor]) => [token, toNightVisionColor(hexColor)]),
+    Object.entries(STANDARD_PALETTE).map(([token, hexColor]) => [
+      token,
+      toRed(hexColor, token.startsWith('band') ? AREA_GAIN : FOREGROUND_GAIN),
+    ]),
   ) as Palette),
   // Fills carry text, so they stay dark.
   accentFill: '#3d0303',
@@ -70,6 +82,8 @@ export const NIGHT_VISION_PALETTE: Palette = {
   raised: '#2b0101',
   surface: '#170000',
   screen: '#080000',
+  outline: '#520303',
+  primaryPin: '#a80c08',
   skyNight: '#0d0000',
   skyDay: '#330000',
   // The curve would give the two brightest bands the same red.

@@ -19,7 +19,7 @@ const openNightMode = async (page: Page): Promise<void> => {
 
 const showLightPollution = async (page: Page): Promise<void> => {
   await openNightMode(page);
-  await page.getByRole('checkbox', { name: 'Light pollution' }).click();
+  await page.getByLabel('Light pollution', { exact: true }).click();
   await page.waitForTimeout(3000);
 };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useSettingsStore } from '@/stores/settings.store';
 import type { ColorToken } from '@/theme/palette';
 
 import { Icon, type IconName } from './Icon';
@@ -24,6 +25,12 @@ export interface IconButtonProps {
   isDisabled?: boolean;
 }
 
+/** The red screen has no green, so a ring marks a toggle that is on. */
+const ActiveRing = (): ReactElement | null =>
+  useSettingsStore((state) => state.isRedScreen) ? (
+    <View className="absolute inset-0.5 rounded-full border border-accent" />
+  ) : null;
+
 export const IconButton = ({
   icon,
   label,
@@ -42,6 +49,7 @@ export const IconButton = ({
     onPress={onPress}
     className={`items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : 'opacity-100'}`}
   >
+    {isActive && <ActiveRing />}
     <Icon name={icon} size={iconSize} color={isActive ? 'accent' : color} />
   </Pressable>
 );

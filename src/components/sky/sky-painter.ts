@@ -58,6 +58,6 @@ export const drawLabel = (
   const widthPx = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((total, width) => total + width, 0);
   const rect = placeLabel(point, widthPx, gapPx, camera, occupiedRects);
   if (!rect) return;
-  canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, 'input', 0.55, 3), font);
+  canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, 'input', 0.7, 3), font);
   canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, color, 1, 0), font);
 };

@@ -66,7 +66,7 @@ export const ArView = ({ ar, position, hasFix, onCameraError }: ArViewProps): Re
     <View className="flex-1 overflow-hidden bg-input" onLayout={handleLayout}>
       {isActive && <ar.CameraPreview onError={onCameraError} />}
       {isActive && <ar.AttitudeSensor attitude={arCamera.attitude} />}
-      <RedFilter />
+      <RedFilter brightness="dim" />
       <ArOverlay {...arCamera} source={source} bodies={bodies} target={target} viewport={viewport} />
       {isAligning && <AlignmentSurface {...arCamera} />}
       <View

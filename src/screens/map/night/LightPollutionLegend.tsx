@@ -11,10 +11,12 @@ import { usePinStore } from '@/stores/pin.store';
 
 import { LightPollutionSheet } from './LightPollutionSheet';
 import { SKY_BAND_COLORS } from './sky-band-colors';
+import { useIsMapCompact } from './use-is-map-compact';
 
 /** The estimate at the pin over the color scale, on which its band is outlined. A tap explains the bands. */
 export const LightPollutionLegend = (): ReactElement => {
   const palette = usePalette();
+  const isCompact = useIsMapCompact();
   const [isOpen, setIsOpen] = useState(false);
   const magnitude = estimateSkyMagnitude(usePinStore((state) => state.primary));
   const bandId = magnitude === null ? null : findSkyBand(magnitude);
@@ -51,7 +53,7 @@ export const LightPollutionLegend = (): ReactElement => {
             />
           ))}
         </View>
-        <View aria-hidden className="-mt-1 flex-row justify-between">
+        <View aria-hidden className={isCompact ? 'hidden' : '-mt-1 flex-row justify-between'}>
           {(['dark', 'city'] as const).map((id) => (
             <AppText key={id} variant="tab" color="secondary" maxFontSizeMultiplier={1.2}>
               {t(`sky.lightPollution.bands.${id}.name`)}

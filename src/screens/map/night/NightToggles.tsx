@@ -3,29 +3,25 @@ import { View } from 'react-native';
 
 import { setLightPollution } from '@/actions/night-mode';
 import { Chip } from '@/components/controls/Chip';
-import { useCamera } from '@/components/map/camera-context';
+import { IconButton } from '@/components/controls/IconButton';
 import { RedScreenButton } from '@/components/sky/RedScreenButton';
-import { getClearArea } from '@/domain/geodesy/map-camera';
 import { t } from '@/i18n';
 
+import { useIsMapCompact } from './use-is-map-compact';
 import { useShowsLightPollution } from './use-shows-light-pollution';
 
-/** On a lower map a column would reach the pin's buttons. */
-const MIN_MAP_HEIGHT_FOR_COLUMN = 260;
-
 export const NightToggles = (): ReactElement => {
-  const showsLightPollution = useShowsLightPollution();
-  const isColumn = useCamera(({ viewport }) => getClearArea(viewport).height >= MIN_MAP_HEIGHT_FOR_COLUMN);
+  const isOn = useShowsLightPollution();
+  const isCompact = useIsMapCompact();
+  const toggle = { label: t('sky.lightPollution.title'), onPress: () => setLightPollution(!isOn) };
   return (
-    <View pointerEvents="box-none" className={isColumn ? 'items-start' : 'flex-row gap-1.5'}>
+    <View pointerEvents="box-none" className={isCompact ? 'flex-row gap-1.5' : 'items-start'}>
       <RedScreenButton />
-      <Chip
-        variant="floating"
-        dotColor={showsLightPollution ? 'accent' : 'outline'}
-        label={t('sky.lightPollution.title')}
-        isSelected={showsLightPollution}
-        onPress={() => setLightPollution(!showsLightPollution)}
-      />
+      {isCompact ? (
+        <IconButton {...toggle} variant="floating" icon="city-variant-outline" isActive={isOn} />
+      ) : (
+        <Chip {...toggle} variant="floating" dotColor={isOn ? 'accent' : 'outline'} isSelected={isOn} />
+      )}
     </View>
   );
 };
