@@ -63,6 +63,10 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
   {
+    files: ['bench/hermes-globals.ts'],
+    rules: { 'no-extend-native': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     ignores: TEST_FILES,
     rules: {
