@@ -66,7 +66,8 @@ export const press = async (name, role = 'button') => {
 
 export const toggleSwitch = async (name) => {
   const control = screen.getByLabelText(name);
-  fireEvent(control, 'valueChange', !control.props.value);
+  // Android's native switch names the prop `on`.
+  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
   await advanceTime();
 };
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ListCard } from '@/components/controls/Card';
 import { Icon } from '@/components/controls/Icon';
@@ -10,20 +10,29 @@ import { t } from '@/i18n';
 
 import { SunlightRow } from '../sunlight/SunlightRow';
 import { MapTypeGrid } from './MapTypeGrid';
+import { SharePlanOptions } from './SharePlanOptions';
 
 interface MapTypeSheetProps {
   onClose: () => void;
-  onShare: () => void;
 }
 
 /** The map types, then one row for each overlay and tool. */
-export const MapTypeSheet = ({ onClose, onShare }: MapTypeSheetProps): ReactElement => {
+export const MapTypeSheet = ({ onClose }: MapTypeSheetProps): ReactElement => {
   const { offlinePacks } = useServices();
+  const [isSharing, setIsSharing] = useState(false);
   const openOfflineMaps = (): void => {
     onClose();
     router.push('/offline-maps');
   };
 
+  // The same sheet stays open, because iOS cannot present one while another is closing.
+  if (isSharing) {
+    return (
+      <ModalSheet title={t('companion.share.action')} onClose={onClose}>
+        <SharePlanOptions onClose={onClose} />
+      </ModalSheet>
+    );
+  }
   return (
     <ModalSheet title={t('mapTypes.title')} onClose={onClose}>
       <MapTypeGrid />
@@ -42,7 +51,7 @@ export const MapTypeSheet = ({ onClose, onShare }: MapTypeSheetProps): ReactElem
           leading={<Icon name="share-variant-outline" />}
           title={t('companion.share.action')}
           hasChevron
-          onPress={onShare}
+          onPress={() => setIsSharing(true)}
         />
       </ListCard>
     </ModalSheet>

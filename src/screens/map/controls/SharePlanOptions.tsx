@@ -6,7 +6,6 @@ import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
 import { Icon } from '@/components/controls/Icon';
 import { ListRow } from '@/components/controls/ListRow';
-import { ModalSheet } from '@/components/layout/ModalSheet';
 import { createPlanPath } from '@/domain/plan-link';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePinName } from '@/hooks/use-pin-name';
@@ -18,11 +17,11 @@ import { useTimeStore } from '@/stores/time.store';
 /** The scheme in app.config.js. */
 const APP_LINK_PREFIX = 'ridgelight:/';
 
-interface SharePlanSheetProps {
+interface SharePlanOptionsProps {
   onClose: () => void;
 }
 
-export const SharePlanSheet = ({ onClose }: SharePlanSheetProps): ReactElement => {
+export const SharePlanOptions = ({ onClose }: SharePlanOptionsProps): ReactElement => {
   const services = useServices();
   const { formatDate, formatTime, formatTimeZone } = useFormatter();
   const name = usePinName();
@@ -36,7 +35,7 @@ export const SharePlanSheet = ({ onClose }: SharePlanSheetProps): ReactElement =
   const copyAndClose = (text: string): void => void copyLink(services, text).then(onClose);
 
   return (
-    <ModalSheet title={t('companion.share.action')} onClose={onClose}>
+    <>
       <Card>
         <ListRow
           title={name}
@@ -67,6 +66,6 @@ export const SharePlanSheet = ({ onClose }: SharePlanSheetProps): ReactElement =
           onPress={() => copyAndClose(appLink)}
         />
       )}
-    </ModalSheet>
+    </>
   );
 };
