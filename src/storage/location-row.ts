@@ -1,4 +1,6 @@
-import type { Location } from '@/domain/locations/location';
+import type { Location, UnsavedLocation } from '@/domain/locations/location';
+
+import type { SqlValue } from './database';
 
 /** Selects a row of `locations` as a LocationRow. */
 export const LOCATION_COLUMNS = `
@@ -8,3 +10,32 @@ export const LOCATION_COLUMNS = `
 export type LocationRow = Omit<Location, 'isHome'> & { isHome: number };
 
 export const toLocation = (row: LocationRow): Location => ({ ...row, isHome: row.isHome === 1 });
+
+/** The columns that a local edit and a pulled row both write, in the order of toContentValues. */
+export const CONTENT_COLUMNS = [
+  'id',
+  'name',
+  'lat',
+  'lon',
+  'elevation_m',
+  'time_zone_id',
+  'notes',
+  'is_home',
+  'created_at',
+  'updated_at',
+  'deleted_at',
+];
+
+export const toContentValues = (location: UnsavedLocation): SqlValue[] => [
+  location.id,
+  location.name,
+  location.lat,
+  location.lon,
+  location.elevationM,
+  location.timeZoneId,
+  location.notes,
+  Number(location.isHome),
+  location.createdAt,
+  location.updatedAt,
+  location.deletedAt,
+];

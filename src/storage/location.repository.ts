@@ -1,7 +1,13 @@
 import type { Location, UnsavedLocation } from '@/domain/locations/location';
 
 import type { Database, SqlConnection, SqlValue } from './database';
-import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
+import {
+  CONTENT_COLUMNS,
+  LOCATION_COLUMNS,
+  type LocationRow,
+  toContentValues,
+  toLocation,
+} from './location-row';
 
 /** The signed-in account, or null for the rows that belong to no account. */
 export type OwnerAccountId = string | null;
@@ -26,10 +32,7 @@ export const RECORD_LOCAL_EDIT = `
   edit_count = edit_count + 1, sync_state = iif(owner_account_id IS NULL, 'local', 'pending')`;
 
 const createUpsertSql = (rowCount: number): string => `
-  INSERT INTO locations (
-    id, name, lat, lon, elevation_m, time_zone_id, notes, is_home, created_at, updated_at, deleted_at,
-    owner_account_id, sync_state, edit_count
-  )
+  INSERT INTO locations (${CONTENT_COLUMNS.join(', ')}, owner_account_id, sync_state, edit_count)
   VALUES ${Array(rowCount).fill('(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 1)').join(', ')}
   ON CONFLICT DO UPDATE SET
     name = excluded.name, lat = excluded.lat, lon = excluded.lon, elevation_m = excluded.elevation_m,
@@ -37,17 +40,7 @@ const createUpsertSql = (rowCount: number): string => `
     updated_at = excluded.updated_at, deleted_at = excluded.deleted_at, ${RECORD_LOCAL_EDIT}`;
 
 const toUpsertValues = (owner: OwnerAccountId, location: UnsavedLocation): SqlValue[] => [
-  location.id,
-  location.name,
-  location.lat,
-  location.lon,
-  location.elevationM,
-  location.timeZoneId,
-  location.notes,
-  Number(location.isHome),
-  location.createdAt,
-  location.updatedAt,
-  location.deletedAt,
+  ...toContentValues(location),
   owner,
   owner === null ? 'local' : 'pending',
 ];

@@ -2,42 +2,22 @@ import type { Location } from '@/domain/locations/location';
 import type { RemoteLocation } from '@/domain/sync/protocol';
 
 import type { SqlConnection, SqlValue } from './database';
-import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
+import {
+  CONTENT_COLUMNS,
+  LOCATION_COLUMNS,
+  type LocationRow,
+  toContentValues,
+  toLocation,
+} from './location-row';
 
 const ROWS_PER_STATEMENT = 200;
 
 /** In the order of toValues. */
-const COLUMNS = [
-  'id',
-  'owner_account_id',
-  'name',
-  'lat',
-  'lon',
-  'elevation_m',
-  'time_zone_id',
-  'notes',
-  'is_home',
-  'created_at',
-  'updated_at',
-  'deleted_at',
-  'revision',
-  'conflict_of',
-  'sync_state',
-];
+const COLUMNS = [...CONTENT_COLUMNS, 'owner_account_id', 'revision', 'conflict_of', 'sync_state'];
 
 const toValues = (accountId: string, location: RemoteLocation): SqlValue[] => [
-  location.id,
+  ...toContentValues(location),
   accountId,
-  location.name,
-  location.lat,
-  location.lon,
-  location.elevationM,
-  location.timeZoneId,
-  location.notes,
-  Number(location.isHome),
-  location.createdAt,
-  location.updatedAt,
-  location.deletedAt,
   location.revision,
   location.conflictOf,
   location.conflictOf === null ? 'synced' : 'conflict',
