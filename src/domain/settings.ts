@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { SORT_ORDERS } from './locations/query-locations';
 import { DEFAULT_CALIBRATION, FIELD_OF_VIEW_LIMITS_DEG } from './sky/ar-camera';
 
+/** A camera at ground level would have a horizon at 0 m, and misplace a near subject's top. */
+const EYE_HEIGHT_M = 1.7;
+
 export const OBSERVER_HEIGHT_LIMITS_M = { min: 0, max: 1000 };
 export const SUBJECT_HEIGHT_LIMITS_M = { min: 0, max: 9000 };
 export const OBJECT_HEIGHT_LIMITS_M = { min: 0.1, max: 9000 };
@@ -25,7 +28,11 @@ export type MapType = (typeof MAP_TYPES)[number];
 export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']).catch('metric'),
   northRef: z.enum(['true', 'magnetic']).catch('true'),
-  observerHeightM: z.number().min(OBSERVER_HEIGHT_LIMITS_M.min).max(OBSERVER_HEIGHT_LIMITS_M.max).catch(0),
+  observerHeightM: z
+    .number()
+    .min(OBSERVER_HEIGHT_LIMITS_M.min)
+    .max(OBSERVER_HEIGHT_LIMITS_M.max)
+    .catch(EYE_HEIGHT_M),
   refraction: z.boolean().catch(true),
   timelineBands: z.array(z.enum(TIMELINE_BANDS)).catch([...TIMELINE_BANDS]),
   mapType: z.enum(MAP_TYPES).catch('standard'),

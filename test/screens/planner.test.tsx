@@ -258,12 +258,12 @@ describe('Details', () => {
 describe('Settings', () => {
   it('keeps a height typed with a decimal comma across a restart', async () => {
     const { restart } = await renderApp({ path: '/settings' });
-    await typeText('Observer height', '1,7');
+    await typeText('Observer height', '2,5');
 
     await restart();
     await navigate('/settings');
 
-    expect(screen.getByLabelText('Observer height')).toHaveDisplayValue('1.7');
+    expect(screen.getByLabelText('Observer height')).toHaveDisplayValue('2.5');
   });
 
   it('shows the limits beside an out-of-range height', async () => {

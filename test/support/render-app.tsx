@@ -3,10 +3,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { Root } from '@/Root';
+import { updateSettings } from '@/stores/settings.store';
 
 import { createFakeServices } from '../fakes/fake-services';
 import { resetStores } from './store-registry';
 
+/** The reference values in test/fixtures are for an observer at ground level. */
+const REFERENCE_SETTINGS = { observerHeightM: 0 };
 const DEFAULT_NOW = '2027-06-21T09:00:00Z';
 
 /** Advances the fake clock and runs the promises and timers that become due. */
@@ -41,10 +44,12 @@ export const renderApp = async ({
   now = DEFAULT_NOW,
   path = null,
   loadsStyle = true,
+  settings = REFERENCE_SETTINGS,
 } = {}) => {
   jest.useFakeTimers({ now: new Date(now) });
   const services = createFakeServices(overrides);
   await launch(services, loadsStyle);
+  act(() => updateSettings(settings));
   if (path) await navigate(path);
 
   return {
