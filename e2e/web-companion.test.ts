@@ -55,7 +55,8 @@ const saveName = async (page, name) => {
 
 const copyPlanLink = async (page) => {
   await press(page, 'Map type and overlays');
-  await press(page, 'Share this plan');
+  await press(page, 'Map type and overlays');
+  await page.getByRole('button', { name: /Share this plan/ }).click();
   await press(page, 'Copy link');
   await waitForText(page, 'Link copied');
   return page.evaluate(() => navigator.clipboard.readText());
