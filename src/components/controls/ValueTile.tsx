@@ -14,6 +14,8 @@ interface ValueTileProps {
   labelColor?: ColorToken;
   /** Shown in the corner, to say what a press does. */
   icon?: IconName;
+  /** Keeps the label clear of a control that the caller lays over the top right corner. */
+  hasCornerControl?: boolean;
   onPress?: () => void;
 }
 
@@ -26,11 +28,19 @@ export const ValueTile = ({
   detail,
   labelColor = 'secondary',
   icon,
+  hasCornerControl = false,
   onPress,
 }: ValueTileProps): ReactElement => {
   const content = (
     <>
-      <AppText variant="caption" color={labelColor} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="caption"
+        color={labelColor}
+        adjustsFontSizeToFit
+        className={hasCornerControl ? 'mr-1.5' : 'mr-0'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </AppText>
       <Quantity variant="value" text={value} />

@@ -87,9 +87,14 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
       <View className="flex-row flex-wrap gap-2">
         {tiles.map(({ timeMs, reminderKind, ...tile }, index) => (
           <View key={index} className="min-w-20 flex-1 flex-row">
-            <ValueTile {...tile} value={formatTime(timeMs)} onPress={() => selectTime(timeMs)} />
+            <ValueTile
+              {...tile}
+              hasCornerControl={reminderKind !== null}
+              value={formatTime(timeMs)}
+              onPress={() => selectTime(timeMs)}
+            />
             {reminderKind && (
-              <View className="absolute -right-2 -top-1">
+              <View className="absolute -right-2.5 -top-1">
                 <ReminderBell event={{ kind: reminderKind, timeMs }} iconSize={16} />
               </View>
             )}
