@@ -23,7 +23,8 @@ export interface SkyPainter {
   occupiedRects: ScreenRect[];
 }
 
-const BASELINE_OFFSET_PX = 11;
+const BASELINE_OFFSET_PX = 11.5;
+const PLATE_PADDING_PX = 3;
 
 /** Configures the shared paint. A `strokeWidthPx` of 0 fills. */
 export const preparePaint = (
@@ -58,6 +59,11 @@ export const drawLabel = (
   const widthPx = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((total, width) => total + width, 0);
   const rect = placeLabel(point, widthPx, gapPx, camera, occupiedRects);
   if (!rect) return;
+  if (camera.projection === 'pinhole') {
+    // The camera's picture can be any color, and an outline alone is lost on a bright one.
+    const plate = { ...rect, x: rect.x - PLATE_PADDING_PX, width: rect.width + 2 * PLATE_PADDING_PX };
+    canvas.drawRRect({ rect: plate, rx: 5, ry: 5 }, preparePaint(painter, 'input', 0.65, 0));
+  }
   canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, 'input', 0.7, 3), font);
   canvas.drawText(text, rect.x, rect.y + BASELINE_OFFSET_PX, preparePaint(painter, color, 1, 0), font);
 };
