@@ -19,8 +19,9 @@ export const MapScreen = (): ReactElement => {
   useTimeShortcuts();
   const hasPanelSheet = useHasPanelSheet();
   useHardwareBack(useMapViewStore((state) => state.panelId) ? closeMapPanel : null);
+  // A browser scrolls a hidden overflow to reveal a focused control, which displaces the sheet. A clip cannot scroll.
   return (
-    <View className="flex-1 overflow-hidden bg-screen web:overflow-clip">
+    <View className="flex-1 overflow-hidden bg-screen web:overflow-clip web:[&>div]:!overflow-clip">
       {insets && <PlannerMap insets={insets} />}
       {insets && !hasPanelSheet && <MapControls insets={insets} />}
       <Panels onInsetsChange={setInsets} />

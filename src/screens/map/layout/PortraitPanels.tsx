@@ -15,7 +15,7 @@ const SHEET_GAP = 8;
 
 export const PortraitPanels = ({ onInsetsChange }: PanelsProps): ReactElement => {
   const safeArea = useSafeAreaInsets();
-  const [{ width, height: top }, handleTopBarLayout] = useElementSize({
+  const [{ height: top }, handleTopBarLayout] = useElementSize({
     width: 0,
     height: safeArea.top + 112,
   });
@@ -43,8 +43,6 @@ export const PortraitPanels = ({ onInsetsChange }: PanelsProps): ReactElement =>
         </PanelSheet>
       ) : (
         <TimelineSheet
-          // A link mounts this screen with no size on the web, which leaves the sheet without snap points.
-          key={width > 0 ? 'measured' : 'unmeasured'}
           topInset={top + SHEET_GAP}
           collapsedHeight={timelineHeight}
           onCollapsedHeightChange={setTimelineHeight}

@@ -52,8 +52,6 @@ export const TimelineSheet = ({
       accessibilityLabel={null}
       snapPoints={[collapsedHeight, '100%']}
       topInset={topInset}
-      // A browser scrolls a hidden overflow to reveal a focused control. MapScreen clips the sheet instead.
-      containerStyle={{ overflow: 'visible' }}
       animatedIndex={animatedIndex}
       animateOnMount={false}
       enableDynamicSizing={false}
