@@ -9,8 +9,6 @@ const getZone = (timeZoneId: string): moment.MomentZone => {
   return zone;
 };
 
-export const isTimeZoneId = (timeZoneId: string): boolean => moment.tz.zone(timeZoneId) !== null;
-
 /** Returns the offset from UTC, positive east of Greenwich. */
 export const getUtcOffsetMs = (timeMs: number, timeZoneId: string): number =>
   0 - Math.round(getZone(timeZoneId).utcOffset(timeMs) * MINUTE_MS);
