@@ -49,7 +49,10 @@ export const scenes: Scene[] = [
       await pressSwitch(page, 'Sunlight');
       await pressButton(page, 'Close');
       await page.getByText('In sunlight', { exact: true }).last().waitFor();
-      await page.getByText(/^Pin in/).last().waitFor();
+      await page
+        .getByText(/^Pin in/)
+        .last()
+        .waitFor();
     },
   },
 ];

@@ -26,7 +26,8 @@ const MARKUP = [
   ' ',
   '\u0001',
   '\uffff',
-  '\u0085', '\u00a0',
+  '\u0085',
+  '\u00a0',
   '\u2028',
 ];
 const text = fc

@@ -17,7 +17,10 @@ const computeBrightLimbAngleDeg = (lat, date) => {
     sin(sun.dec) * cos(moon.dec) - cos(sun.dec) * sin(moon.dec) * cos(sun.ra - moon.ra),
   );
   const hourAngle = toRadians(SiderealTime(date) * 15) - moon.ra;
-  const parallacticAngle = atan2(sin(hourAngle), tan(toRadians(lat)) * cos(moon.dec) - sin(moon.dec) * cos(hourAngle));
+  const parallacticAngle = atan2(
+    sin(hourAngle),
+    tan(toRadians(lat)) * cos(moon.dec) - sin(moon.dec) * cos(hourAngle),
+  );
   return toDegrees(positionAngle - parallacticAngle);
 };
 
@@ -28,13 +31,20 @@ describe('computeMoonTiltDeg', () => {
     ['a waxing gibbous moon in the south', -34, '2027-03-18T20:00:00Z', 90],
   ])('turns the lit side of %s to the sun', (_title, lat, time, litSideDeg) => {
     const brightLimbDeg = computeMoonTiltDeg(createObserver(lat, 0), Date.parse(time)) + litSideDeg;
-    expect(normalizeSignedDeg(brightLimbDeg + computeBrightLimbAngleDeg(lat, new Date(time)))).toBeCloseTo(0, 1);
+    expect(normalizeSignedDeg(brightLimbDeg + computeBrightLimbAngleDeg(lat, new Date(time)))).toBeCloseTo(
+      0,
+      1,
+    );
   });
 });
 
 describe('computeDiscAspectRatio', () => {
   it('flattens the rising sun by about a sixth', () => {
-    const ratio = computeDiscAspectRatio('sun', createObserver(51.5, -0.13), Date.parse('2027-06-21T03:46:00Z'));
+    const ratio = computeDiscAspectRatio(
+      'sun',
+      createObserver(51.5, -0.13),
+      Date.parse('2027-06-21T03:46:00Z'),
+    );
     expect(ratio).toBeCloseTo(5 / 6, 1);
   });
 });

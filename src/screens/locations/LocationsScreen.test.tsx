@@ -6,7 +6,14 @@ import { redirectSystemPath } from '../../../app/+native-intent';
 import { buildKml, buildPlacemark, readKmlFixture } from '../../../test/builders/kml';
 import { createFakeDocuments } from '../../../test/fakes/fake-documents';
 import { getListedNames, importFile, seedLocations } from '../../../test/support/locations';
-import { advanceTime, navigate, press, renderApp, toggleSwitch, typeText } from '../../../test/support/render-app';
+import {
+  advanceTime,
+  navigate,
+  press,
+  renderApp,
+  toggleSwitch,
+  typeText,
+} from '../../../test/support/render-app';
 
 const TARN = { name: 'Tarn', lat: 54.45, lon: -3.2 };
 const FOEHRE = { name: 'Große Föhre', lat: 47.4456, lon: 11.0123 };
@@ -66,7 +73,9 @@ describe('the list', () => {
     await press('More for Tarn');
     await press('Delete');
     await press('Undo');
-    expect(await services.locationRepository.listLocations(null)).toMatchObject([{ notes: 'Dawn', isHome: true }]);
+    expect(await services.locationRepository.listLocations(null)).toMatchObject([
+      { notes: 'Dawn', isHome: true },
+    ]);
   });
 
   it('reports a failed delete and keeps the row', async () => {
@@ -140,8 +149,13 @@ describe('an import', () => {
   it('reports duplicates inside one file, items without a point and shortened notes', async () => {
     const { services } = await openList();
     const longNotes = `<description>${'a'.repeat(10_001)}</description>`;
-    await importFile(services, buildKml(buildPlacemark('A', '1,2', longNotes), buildPlacemark('A', '1,2.00005'), '<Placemark/>'));
-    ['1 location added', '1 duplicate skipped', /^1 item had no point/, /^1 note shortened/].forEach(expectText);
+    await importFile(
+      services,
+      buildKml(buildPlacemark('A', '1,2', longNotes), buildPlacemark('A', '1,2.00005'), '<Placemark/>'),
+    );
+    ['1 location added', '1 duplicate skipped', /^1 item had no point/, /^1 note shortened/].forEach(
+      expectText,
+    );
   });
 
   it('adds nothing from a truncated file', async () => {
@@ -179,4 +193,3 @@ describe('an import', () => {
     expectText('2 locations added');
   });
 });
-

@@ -13,7 +13,9 @@ const FOEHRE = { name: 'Große Föhre', lat: 47.4456, lon: 11.0123 };
 
 describe('the map', () => {
   const pressFirstMarker = async () => {
-    const source = screen.UNSAFE_getAllByType(ShapeSource).find(({ props }) => props.id === 'saved-locations');
+    const source = screen
+      .UNSAFE_getAllByType(ShapeSource)
+      .find(({ props }) => props.id === 'saved-locations');
     act(() => source.props.onPress({ features: getOverlayFeatures('saved-locations') }));
     await advanceTime();
   };
