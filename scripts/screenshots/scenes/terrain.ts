@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { openDetails, pressButton, pressSwitch, pressTab, type Scene } from '../scene';
 
-const DAWN_PATH = '/plan?lat=28.0925&lon=85.3799&time=2027-05-19T00:18:00Z';
+const DAWN_PATH = '/plan?lat=28.0925&lon=85.3799&time=2027-05-19T00:18:00Z&name=Laurebina';
 
 const openLineOfSight = async (page: Page): Promise<void> => {
   await pressSwitch(page, 'Line of sight');
