@@ -16,6 +16,10 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
 }));
+jest.mock('expo-sensors', () => ({
+  Magnetometer: { isAvailableAsync: jest.fn() },
+  MagnetometerUncalibrated: { isAvailableAsync: jest.fn() },
+}));
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
   getOrientationAsync: jest.fn(),
@@ -168,8 +172,8 @@ describe('the position adapter', () => {
 
 describe('the compass adapter', () => {
   it("asks the sensor that detects this platform's magnetometer", async () => {
-    jest.spyOn(Magnetometer, 'isAvailableAsync').mockResolvedValue(Platform.OS === 'ios');
-    jest.spyOn(MagnetometerUncalibrated, 'isAvailableAsync').mockResolvedValue(Platform.OS !== 'ios');
+    Magnetometer.isAvailableAsync.mockResolvedValue(Platform.OS === 'ios');
+    MagnetometerUncalibrated.isAvailableAsync.mockResolvedValue(Platform.OS !== 'ios');
 
     expect(await createCompassService().checkHasMagnetometer()).toBe(false);
   });

@@ -41,15 +41,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
-// This loads the real library without Node's Buffer, as on a phone. With it, the library mistakes
-// Expo's UTF-8-only TextDecoder for Node's.
-jest.mock('@exodus/bytes/encoding.js', () => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
-  globalThis.Buffer = Buffer;
-  return encoding;
-});
+// @exodus/bytes detects its platform once, on first import. With Node's Buffer, which a phone lacks,
+// it mistakes Expo's UTF-8-only TextDecoder for Node's.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/base64.js');
+globalThis.Buffer = Buffer;
 
 // The Android picker requires its native modules at import.
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));

@@ -13,9 +13,6 @@ import { readLangtangGrid, sampleElevationTile, sampleGrid } from '../../dev/sam
 import { GRID_HEIGHT, GRID_WIDTH, LANGTANG_TILES } from '../../dev/sample-map/sample-data';
 import { runQueryOnTiles } from '../support/terrain';
 
-// Each read of a global goes through Jest's sandbox, which is slow in the march.
-const { Math } = globalThis;
-
 const EFFECTIVE_RADIUS_M = 6_378_000 / 0.87;
 const MARCH_STEP_M = 5;
 /** Reaches the horizon over the flat ground west of the grid. */
