@@ -59,7 +59,10 @@ export const startReminders = async (
   services: ScheduleServices & Pick<Services, 'reminderRepository'>,
 ): Promise<Unsubscribe> => {
   const { reminderRepository, device } = services;
-  await reminderRepository.deleteRemindersBefore(new Date(Date.now() - RETENTION_MS).toISOString());
+  // On a full disk the app still starts, and the next launch deletes these.
+  await Promise.allSettled([
+    reminderRepository.deleteRemindersBefore(new Date(Date.now() - RETENTION_MS).toISOString()),
+  ]);
   useRemindersStore.setState({ storedReminders: await reminderRepository.listReminders() });
 
   const reconcile = (): void => void reconcileReminders(services);

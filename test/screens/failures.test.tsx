@@ -39,6 +39,18 @@ it('reports a pin that could not be stored', async () => {
   await services.database.query('PRAGMA query_only = OFF');
 });
 
+it('starts with its stored data when a full disk stops the cleanup of old reminders', async () => {
+  const { services, restart } = await renderApp({ path: '/plan?lat=27.7&lon=85.32' });
+  await advanceTime(1000);
+  jest
+    .spyOn(services.reminderRepository, 'deleteRemindersBefore')
+    .mockRejectedValue(new Error('database or disk is full'));
+
+  await restart();
+
+  expect(screen.getByText('Kathmandu')).toBeOnTheScreen();
+});
+
 it('shows the error screen when a render throws', async () => {
   await renderApp();
   const consoleError = jest.mocked(console.error).mockImplementation(() => undefined);
