@@ -1,5 +1,5 @@
 import type mapboxgl from 'mapbox-gl';
 
-export type WebRenderer = Pick<typeof mapboxgl, 'Map' | 'Marker'>;
+export type WebRenderer = Pick<typeof mapboxgl, 'AttributionControl' | 'Map' | 'Marker'>;
 
 export type WebRendererLoader = () => Promise<WebRenderer>;

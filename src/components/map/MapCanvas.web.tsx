@@ -55,9 +55,12 @@ export const MapCanvas = ({
       container,
       style: { version: 8, sources: {}, layers: [] },
       maxPitch: MAX_PITCH_DEG,
+      attributionControl: false,
       logoPosition: 'bottom-left',
       performanceMetricsCollection: false,
     });
+    // The default control adds the renderer's own name, which does not fit beside a phone's buttons.
+    newMap.addControl(new renderer.AttributionControl({}));
     newMap.on('move', () => cameraStore.setState({ camera: readCamera(newMap) }));
     newMap.jumpTo({ ...toCameraOptions(getInitialCamera(cameraStore)), padding: insets });
     newMap.on('click', ({ lngLat }) => getHandlers().onPress?.(toCoordinates(lngLat)));

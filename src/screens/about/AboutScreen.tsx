@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Linking, View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
 import { ListCard } from '@/components/controls/Card';
@@ -11,6 +11,8 @@ import { RidgeIllustration } from '@/components/drawings/RidgeIllustration';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { CREDITS } from '@/domain/credits';
 import { t } from '@/i18n';
+
+const MAP_CREDITS_URL = 'https://www.mapbox.com/about/maps/';
 
 const DATA_TOPICS = [
   { topic: 'nothing', icon: 'cellphone-lock' },
@@ -46,7 +48,12 @@ export const AboutScreen = (): ReactElement => (
       </Section>
       <Section title={t('about.credits')}>
         <ListCard>
-          <ListRow title={t('about.mapCredit.title')} detail={t('about.mapCredit.detail')} />
+          <ListRow
+            title={t('about.mapCredit.title')}
+            detail={t('about.mapCredit.detail')}
+            hasChevron
+            onPress={() => void Linking.openURL(MAP_CREDITS_URL)}
+          />
           {CREDITS.map(({ subject, source, license }) => (
             <ListRow key={subject} title={subject} detail={`${source} · ${license}`} />
           ))}
