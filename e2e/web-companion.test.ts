@@ -55,7 +55,6 @@ const saveName = async (page, name) => {
 
 const copyPlanLink = async (page) => {
   await press(page, 'Map type and overlays');
-  await press(page, 'Map type and overlays');
   await page.getByRole('button', { name: /Share this plan/ }).click();
   await press(page, 'Copy link');
   await waitForText(page, 'Link copied');
@@ -118,6 +117,41 @@ it('moves the pin to a searched place while signed out', async () => {
   await page.getByRole('searchbox').fill('Paris, Texas');
   await page.getByRole('button', { name: /Texas, United States/ }).click();
   expect(await copyPlanLink(page)).toContain('lat=33.661000&lon=-95.556000');
+});
+
+it('loads CanvasKit only when night mode draws the sky', async () => {
+  const page = await openProfile(PLAN_PATH);
+  const listWasmUrls = async () =>
+    (await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name))).filter(
+      (url) => /canvaskit.*wasm/.test(url),
+    );
+  await page.getByRole('img', { name: /^Pin/ }).waitFor();
+  expect(await listWasmUrls()).toEqual([]);
+
+  await page.getByRole('switch', { name: 'Night mode' }).click();
+  await page.locator('.web-map canvas').nth(1).waitFor();
+
+  expect(await listWasmUrls()).toHaveLength(1);
+});
+
+it('opens the map at a match of the visual search', async () => {
+  const page = await openProfile('/plan?lat=51.5&lon=-0.13');
+  await page.getByRole('tab', { name: 'Find' }).click();
+
+  await page
+    .getByRole('button', { name: /% lit$/ })
+    .filter({ hasText: /\d\d:\d\d/ })
+    .first()
+    .click();
+
+  expect(await page.getByRole('switch', { name: 'Follow the current time' }).isChecked()).toBe(false);
+});
+
+it('offers no purchase on the paywall', async () => {
+  const page = await openProfile('/forecast');
+  await waitForText(page, 'Purchasing is not available in this build.');
+
+  expect(await page.getByRole('button', { name: /^Subscribe/ }).count()).toBe(0);
 });
 
 it('permits the WebAssembly, blob workers and inline images that the map and the sky need', async () => {
