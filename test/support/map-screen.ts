@@ -5,6 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTime, press } from './render-app';
 
+const FRAME_MS = 17;
+
 export const getMapView = () => screen.UNSAFE_getAllByType(MapView).at(-1);
 
 /** Returns the features that the native map is given for an overlay, or null when it is not mounted. */
@@ -27,7 +29,7 @@ export const drag = async (gestureTestId, startEvent, endEvent) => {
       { state: State.END, ...endEvent },
     ]),
   );
-  await advanceTime();
+  await advanceTime(FRAME_MS);
 };
 
 export const getDetails = () => within(screen.getByTestId('details'));

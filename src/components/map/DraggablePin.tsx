@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { projectToViewport, type ScreenPoint, unprojectFromViewport } from '@/domain/geodesy/map-camera';
 import type { Coordinates } from '@/domain/types';
+import { useFrameThrottle } from '@/hooks/use-frame-throttle';
 import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { useServices } from '@/hooks/use-services';
 import type { ColorToken } from '@/theme/palette';
@@ -50,7 +51,7 @@ export const DraggablePin = ({
     device.playSelectionHaptic();
     onDragStart?.();
   });
-  const moveTip = useLatestCallback((offsetX: number, offsetY: number) => {
+  const moveTip = useFrameThrottle((offsetX: number, offsetY: number) => {
     const { camera, viewport } = cameraStore.getState();
     const { x, y } = tipOriginRef.current;
     onDrag(unprojectFromViewport(camera, viewport, { x: x + offsetX, y: y + offsetY }));

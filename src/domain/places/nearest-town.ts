@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import townTableJson from '../../../assets/data/towns.json';
 import { EARTH_CIRCUMFERENCE_M } from '../geodesy/web-mercator';
 import { normalizeSignedDeg, toRadians } from '../math/angles';
@@ -12,6 +14,12 @@ const MAX_DISTANCE_M = 20_000;
 const METERS_PER_DEGREE = EARTH_CIRCUMFERENCE_M / 360;
 
 const getTownTable = (): TownTable => townTableJson;
+
+/** A drag reads the same cells on every frame. */
+const decodedCells = new LRUCache<string, Town[]>({
+  max: 32,
+  memoMethod: (cellKey) => decodeTowns(getTownTable().townsByCell[cellKey]),
+});
 
 /** Returns the nearest bundled town within 20 km, or null. */
 export const findNearestTown = ({ lat, lon }: Coordinates): NearbyTown | null => {
@@ -28,7 +36,7 @@ export const findNearestTown = ({ lat, lon }: Coordinates): NearbyTown | null =>
 
   let nearest: NearbyTown | null = null;
   for (const cellKey of cellKeys) {
-    for (const town of decodeTowns(getTownTable().townsByCell[cellKey])) {
+    for (const town of decodedCells.memo(cellKey)) {
       const distanceM =
         Math.hypot(town.lat - lat, normalizeSignedDeg(town.lon - lon) * lonScale) * METERS_PER_DEGREE;
       if (distanceM < (nearest?.distanceM ?? MAX_DISTANCE_M)) nearest = { ...town, distanceM };

@@ -8,7 +8,7 @@ import { containsTime, getDurationMs } from '@/domain/time/time-range';
 import type { TimeRange } from '@/domain/types';
 import { useElementSize } from '@/hooks/use-element-size';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useLatestCallback } from '@/hooks/use-latest-callback';
+import { useFrameThrottle } from '@/hooks/use-frame-throttle';
 import { t } from '@/i18n';
 
 const THUMB_SIZE = 22;
@@ -29,7 +29,7 @@ export const EclipseSlider = ({ range, timeMs, marksMs, onChange }: EclipseSlide
   const fraction = getFraction(timeMs);
   const selectFraction = (value: number): void =>
     onChange(interpolateLinear(range.startMs, range.endMs, clamp(value, 0, 1)));
-  const scrubTo = useLatestCallback((x: number) => selectFraction((x - THUMB_SIZE / 2) / trackWidth));
+  const scrubTo = useFrameThrottle((x: number) => selectFraction((x - THUMB_SIZE / 2) / trackWidth));
 
   const gesture = useMemo(
     () =>

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { selectTime } from '@/actions/time';
 import { clamp } from '@/domain/math/numbers';
 import { MINUTE_MS, roundToMinute } from '@/domain/time/durations';
-import { useLatestCallback } from '@/hooks/use-latest-callback';
+import { useFrameThrottle } from '@/hooks/use-frame-throttle';
 import { useServices } from '@/hooks/use-services';
 import { useTimeStore } from '@/stores/time.store';
 
@@ -32,7 +32,7 @@ export const DayScrubber = ({ source, width }: DayScrubberProps): ReactElement =
   const events = useMemo(() => listHorizonEvents(source.plan, source.bodies), [source]);
   const dragX = useSharedValue<number | null>(null);
 
-  const scrubTo = useLatestCallback((x: number) => {
+  const scrubTo = useFrameThrottle((x: number) => {
     const snappedTimeMs = events.find(
       ({ position }) => position && Math.abs(getTimeX(position.timeMs, range, width) - x) <= SNAP_DISTANCE_PX,
     )?.position?.timeMs;

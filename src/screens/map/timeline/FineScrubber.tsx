@@ -9,6 +9,7 @@ import { AppText } from '@/components/controls/AppText';
 import { IconButton } from '@/components/controls/IconButton';
 import { floorToMinute, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useFrameThrottle } from '@/hooks/use-frame-throttle';
 import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/i18n';
@@ -89,7 +90,7 @@ export const FineScrubber = ({ source, width }: FineScrubberProps): ReactElement
   const startScrub = useLatestCallback(() => {
     startTimeMsRef.current = useTimeStore.getState().selectedTimeMs;
   });
-  const scrubBy = useLatestCallback((translationX: number) => {
+  const scrubBy = useFrameThrottle((translationX: number) => {
     const timeMs = startTimeMsRef.current - (translationX / MINUTE_WIDTH_PX) * MINUTE_MS;
     selectTime(Math.round(timeMs / RESOLUTION_MS) * RESOLUTION_MS);
   });
