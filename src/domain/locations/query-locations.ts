@@ -1,4 +1,5 @@
 import { computeSphericalDistanceM } from '../geodesy/spherical-distance';
+import type { Job } from '../jobs/job';
 import { createQueryMatcher, foldText } from '../text/fold-text';
 import type { Coordinates } from '../types';
 import type { Location } from './location';
@@ -26,6 +27,14 @@ const getSearchText = cacheByLocation(({ name, notes }) => foldText(`${name}\n${
 const getNameKey = cacheByLocation(({ name }) =>
   foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0')),
 );
+
+/** Fills the cache that filterLocations reads. */
+export function* prepareSearch(locations: Location[]): Job<void, void> {
+  for (const location of locations) {
+    getSearchText(location);
+    yield;
+  }
+}
 
 /** Returns the locations whose name or notes contain every word of `query`, ignoring case and accents. */
 export const filterLocations = (locations: Location[], query: string): Location[] => {

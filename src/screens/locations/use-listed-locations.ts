@@ -4,6 +4,7 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { Location } from '@/domain/locations/location';
 import { filterLocations, sortLocations } from '@/domain/locations/query-locations';
 import type { Coordinates } from '@/domain/types';
+import { useSearchPreparation } from '@/hooks/use-search-preparation';
 import { useLocationsStore } from '@/stores/locations.store';
 import { usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -16,6 +17,7 @@ interface ListedLocations {
 
 /** Returns the locations that match `query`, in the chosen order. */
 export const useListedLocations = (query: string): ListedLocations => {
+  useSearchPreparation();
   const locations = useLocationsStore((state) => state.locations);
   const sortOrder = useSettingsStore((state) => state.locationSortOrder);
   const deferredQuery = useDeferredValue(query);

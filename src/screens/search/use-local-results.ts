@@ -6,6 +6,7 @@ import { filterLocations, sortLocations } from '@/domain/locations/query-locatio
 import { createQueryMatcher, foldText } from '@/domain/text/fold-text';
 import type { Coordinates } from '@/domain/types';
 import { formatCoordinates } from '@/helpers/format-angle';
+import { useSearchPreparation } from '@/hooks/use-search-preparation';
 import { useLocationsStore } from '@/stores/locations.store';
 import { usePinStore } from '@/stores/pin.store';
 import { type RecentSearch, useRecentSearchesStore } from '@/stores/recent-searches.store';
@@ -19,6 +20,7 @@ export interface LocalResults {
 
 /** Returns what `query` finds without a network. */
 export const useLocalResults = (query: string): LocalResults => {
+  useSearchPreparation();
   const savedLocations = useLocationsStore((state) => state.locations);
   const allRecentSearches = useRecentSearchesStore((state) => state.recentSearches);
   const pin = usePinStore((state) => state.primary);
