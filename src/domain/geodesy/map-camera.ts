@@ -99,7 +99,8 @@ export const unprojectFromViewport = (
   return { lat, lon: normalizeSignedDeg(lon) };
 };
 
-const FIT_MARGIN_PX = 48;
+/** Clears the round buttons at the map's sides. */
+const FIT_MARGIN_PX = 76;
 const MAX_FIT_ZOOM = 16;
 
 /** Returns the north-up camera that shows all points, which must span less than 180° from the first one. */

@@ -41,6 +41,7 @@ const EclipseDetails = ({ eclipse }: EclipseDetailsProps): ReactElement => {
 
   return (
     <Screen
+      isFullWidth
       kind="pushed"
       title={t(`eclipse.title.${eclipse.type}`)}
       subtitle={subtitle}
