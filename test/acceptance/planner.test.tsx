@@ -14,7 +14,7 @@ it('acceptance 1: a fresh install with no network shows sunrise at 04:43 and 49�
 
   const details = await openDetails();
 
-  expect(details.getByRole('button', { name: /^Sunrise/ })).toHaveTextContent(/^Sunrise04:4348\.[89]° NE$/);
+  expect(details.getByRole('button', { name: /^Sunrise/ })).toHaveTextContent('Sunrise04:4348.8° NE');
 });
 
 it('acceptance 6: the sun tab shows "always down" at 78°N on 21 December', async () => {
