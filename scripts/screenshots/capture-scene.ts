@@ -3,14 +3,23 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { Scene } from './scene';
 
-export const DEVICES = {
-  phone: { width: 390, height: 844, safeArea: { top: 47, bottom: 34 } },
+export interface Device {
+  width: number;
+  height: number;
+  safeArea: Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+  /** The system's text size, as a multiple of the default. */
+  textScale?: number;
+}
+
+const PHONE: Device = { width: 390, height: 844, safeArea: { top: 47, bottom: 34 } };
+
+export const DEVICES: Record<string, Device> = {
+  phone: PHONE,
   small: { width: 320, height: 568, safeArea: { top: 20 } },
   landscape: { width: 844, height: 390, safeArea: { left: 47, right: 47, bottom: 21 } },
   desktop: { width: 1440, height: 900, safeArea: {} },
+  'large-text': { ...PHONE, textScale: 1.3 },
 };
-
-export type Device = (typeof DEVICES)[keyof typeof DEVICES];
 
 const DEFAULT_NOW = '2027-05-19T10:20:00Z';
 const FIRST_BUNDLE_TIMEOUT_MS = 400_000;
@@ -35,6 +44,17 @@ const waitForMap = async (page: Page): Promise<void> => {
     .getByLabel('Loading the map')
     .last()
     .waitFor({ ...options, state: 'hidden' });
+};
+
+/**
+ * Scales text as a phone does, except in drawings. Chromium applies this property only to a mobile viewport, and
+ * react-native-web ignores `maxFontSizeMultiplier`, so capped text is larger here than on a phone.
+ */
+const applyTextScale = async (page: Page, textScale: number): Promise<void> => {
+  await page.addStyleTag({
+    content: `body { text-size-adjust: ${textScale * 100}%; }
+      svg, [style*="font-family: material-community"] { text-size-adjust: 100%; }`,
+  });
 };
 
 const findAccessibilityProblems = async (page: Page): Promise<string[]> => {
@@ -62,6 +82,7 @@ export const captureScene = async (
   const context = await browser.newContext({
     viewport: device,
     deviceScaleFactor: scale,
+    isMobile: device.textScale !== undefined,
     locale: 'en-GB',
     colorScheme: 'dark',
   });
@@ -79,6 +100,7 @@ export const captureScene = async (
     ).send('Emulation.setSafeAreaInsetsOverride', { insets: device.safeArea });
     await page.clock.setSystemTime(scene.now ?? DEFAULT_NOW);
     await page.goto(`${appUrl}${scene.path ?? '/'}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+    if (device.textScale) await applyTextScale(page, device.textScale);
     await page.getByRole('button').first().waitFor({ timeout: 90_000 });
     await waitForMap(page);
     if (!scene.keepsHints) await dismissHints(page);

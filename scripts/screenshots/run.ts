@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--port N] [--devices phone,small,landscape,desktop] [--scale N] [--axe] [NAME_PATTERN]
+// Usage: npm run screenshots -- [--port N] [--devices phone,small,landscape,desktop,large-text] [--scale N] [--axe] [NAME_PATTERN]
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
