@@ -18,6 +18,9 @@ import { useCameraStore } from './camera-context';
 const TIP_ANCHOR = { x: 0.5, y: 1 };
 const LIFT_PX = 10;
 
+/** Shorter than the map's long press, which on iOS would otherwise take the touch from a held pin. */
+const HOLD_DURATION_MS = 250;
+
 interface DraggablePinProps {
   /** Identifies the gesture in tests. */
   testID: string;
@@ -58,7 +61,7 @@ export const DraggablePin = ({
   });
 
   // Window coordinates stay valid while the view moves under the finger.
-  const gesture = useMemo(
+  const pan = useMemo(
     () =>
       Gesture.Pan()
         .withTestId(testID)
@@ -75,6 +78,10 @@ export const DraggablePin = ({
         )
         .onFinalize(() => liftPx.set(withTiming(0, { duration: 120 }))),
     [testID, isLocked, liftPx, touchOrigin, startDrag, moveTip],
+  );
+  const gesture = useMemo(
+    () => Gesture.Simultaneous(pan, Gesture.LongPress().enabled(!isLocked).minDuration(HOLD_DURATION_MS)),
+    [pan, isLocked],
   );
   const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -liftPx.get() }] }));
 
