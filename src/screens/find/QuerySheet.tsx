@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
-import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { AppText } from '@/components/controls/AppText';
 import { ModalSheet } from '@/components/layout/ModalSheet';
 import { t } from '@/i18n';
 
@@ -28,23 +29,23 @@ export const QuerySheet = ({
     onSubmit();
     onClose();
   };
+  // The question is not a second sheet: iOS leaves a modal on screen when it closes together with a nested one.
+  const footer = isConfirming ? (
+    <View role="alert" className="gap-3">
+      <AppText color="secondary">{t('find.discard.message')}</AppText>
+      <ActionButton label={t('find.discard.confirm')} variant="danger" onPress={onClose} />
+      <ActionButton label={t('common.cancel')} variant="secondary" onPress={() => setIsConfirming(false)} />
+    </View>
+  ) : (
+    <ActionButton icon="magnify" label={t('find.search')} isDisabled={!isValid} onPress={submit} />
+  );
   return (
     <ModalSheet
-      title={title}
-      onClose={hasChanges ? () => setIsConfirming(true) : onClose}
-      footer={<ActionButton icon="magnify" label={t('find.search')} isDisabled={!isValid} onPress={submit} />}
+      title={isConfirming ? t('find.discard.title') : title}
+      onClose={hasChanges ? () => setIsConfirming(!isConfirming) : onClose}
+      footer={footer}
     >
-      {children}
-      {isConfirming && (
-        <ConfirmSheet
-          isDestructive
-          title={t('find.discard.title')}
-          message={t('find.discard.message')}
-          confirmLabel={t('find.discard.confirm')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {!isConfirming && children}
     </ModalSheet>
   );
 };
