@@ -6,8 +6,12 @@ import { useSettingsStore } from '@/stores/settings.store';
 const MULTIPLIERS = { full: '#ff1a14', dim: '#800906' };
 const TRANSLUCENT_REDS = { full: '#5c000080', dim: '#3d0000b3' };
 
+/** Android has blend modes from API level 29. It draws the camera on a SurfaceView, which they cannot read. */
+const canBlend = (brightness: 'full' | 'dim'): boolean =>
+  Platform.OS !== 'android' || (Platform.Version >= 29 && brightness === 'full');
+
 interface RedFilterProps {
-  /** `dim` keeps a bright picture below the lines that are drawn over it. */
+  /** `dim` is for the camera, and keeps its bright picture below the lines that are drawn over it. */
   brightness?: 'full' | 'dim';
   borderRadius?: number;
 }
@@ -16,11 +20,9 @@ interface RedFilterProps {
 export const RedFilter = ({ brightness = 'full', borderRadius = 0 }: RedFilterProps): ReactElement | null => {
   const isRedScreen = useSettingsStore((state) => state.isRedScreen);
   if (!isRedScreen) return null;
-  // Android draws the map and the camera on surfaces of their own, which a blend mode cannot read.
-  const filterStyle = Platform.select<ViewStyle>({
-    android: { backgroundColor: TRANSLUCENT_REDS[brightness] },
-    default: { backgroundColor: MULTIPLIERS[brightness], mixBlendMode: 'multiply' },
-  });
+  const filterStyle: ViewStyle = canBlend(brightness)
+    ? { backgroundColor: MULTIPLIERS[brightness], mixBlendMode: 'multiply' }
+    : { backgroundColor: TRANSLUCENT_REDS[brightness] };
   return (
     <View
       testID="red-filter"

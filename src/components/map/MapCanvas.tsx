@@ -56,11 +56,14 @@ export const MapCanvas = ({
     }),
   );
 
-  const handleCameraChange = ({ properties: { center, zoom, heading, pitch } }: MapState): void => {
+  const reportCamera = (
+    { properties: { center, zoom, heading, pitch } }: MapState,
+    isLoading: boolean,
+  ): void => {
     cameraStore.setState({
       camera: { center: toCoordinates(center), zoom, bearingDeg: heading, pitchDeg: pitch },
     });
-    onLoadingChange?.(true);
+    onLoadingChange?.(isLoading);
   };
 
   const logoPosition = { bottom: insets.bottom + ORNAMENT_MARGIN, left: insets.left + ORNAMENT_MARGIN };
@@ -68,6 +71,8 @@ export const MapCanvas = ({
     <MapView
       {...styleProps}
       style={StyleSheet.absoluteFill}
+      // RedFilter can blend with Android's TextureView, but not with its SurfaceView.
+      surfaceView={false}
       projection="mercator"
       maxPitch={MAX_PITCH_DEG}
       scaleBarEnabled={false}
@@ -76,8 +81,9 @@ export const MapCanvas = ({
       attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
       onPress={({ geometry }) => onPress?.(toCoordinates(geometry.coordinates))}
       onLongPress={({ geometry }) => onLongPress?.(toCoordinates(geometry.coordinates))}
-      onCameraChanged={handleCameraChange}
-      onMapIdle={() => onLoadingChange?.(false)}
+      onCameraChanged={(state) => reportCamera(state, true)}
+      // Android drops a camera event within 10 ms of the previous one, which can be the last of a move.
+      onMapIdle={(state) => reportCamera(state, false)}
       onMapLoadingError={() => onLoadError?.()}
       onDidFinishLoadingStyle={() => {
         setIsReady(true);
