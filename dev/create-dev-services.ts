@@ -9,7 +9,7 @@ import { createTerrainTileLoader } from '@/services/terrain-tile-loader';
 import { createSimulatedAr } from './ar/simulated-ar';
 import { createFakeBillingService } from './forecast/fake-billing.service';
 import { chooseSandboxOutcome } from './forecast/SandboxPaymentSheet';
-import { createSampleMapService } from './sample-map/sample-map.service';
+import { getSampleStyleUrls } from './sample-map/sample-style-urls';
 import { createSimulatedCompass } from './simulated-compass';
 import { createSimulatedNotifications } from './simulated-notifications';
 import { createSimulatedOfflinePacks } from './simulated-offline-packs';
@@ -39,6 +39,6 @@ export const createDevServices = (): Services => {
           createTerrainTileLoader({ apiUrl: standInUrl, accessToken: 'sample', decodePng }),
         ),
     getInitialPlace: () => LAUREBINA,
-    map: config.mapboxToken ? services.map : createSampleMapService(standInUrl),
+    map: config.mapboxToken ? services.map : { ...services.map, styleUrls: getSampleStyleUrls(standInUrl) },
   };
 };

@@ -1,5 +1,5 @@
 import { watchHeadingAsync } from 'expo-location';
-import { addOrientationChangeListener, getOrientationAsync, Orientation } from 'expo-screen-orientation';
+import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
 import { Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
 import { Platform } from 'react-native';
 
@@ -21,17 +21,17 @@ export const createCompassService = (): CompassService | null => ({
   checkHasMagnetometer: () =>
     (Platform.OS === 'ios' ? MagnetometerUncalibrated : Magnetometer).isAvailableAsync(),
   watchMagneticHeading: async (listener) => {
-    let orientation = await getOrientationAsync();
+    let isSubscribed = true;
     // trueHeading is negative without a position, so callers apply the bundled declination.
-    const headingSubscription = await watchHeadingAsync(({ magHeading }) =>
-      listener(normalizeDeg(magHeading + SCREEN_OFFSETS_DEG[orientation])),
-    );
-    const orientationSubscription = addOrientationChangeListener(
-      (event) => (orientation = event.orientationInfo.orientation),
-    );
+    const subscription = await watchHeadingAsync(({ magHeading }) => {
+      // Android sends no orientation event for a turn from one landscape to the other, so it is read each time.
+      void getOrientationAsync().then((orientation) => {
+        if (isSubscribed) listener(normalizeDeg(magHeading + SCREEN_OFFSETS_DEG[orientation]));
+      });
+    });
     return () => {
-      headingSubscription.remove();
-      orientationSubscription.remove();
+      isSubscribed = false;
+      subscription.remove();
     };
   },
 });

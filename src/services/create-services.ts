@@ -17,7 +17,6 @@ import { createElevationService } from './elevation.service';
 import { createHandoffService } from './handoff.service';
 import { createKeyboardService } from './keyboard.service';
 import { createMapService } from './map.service';
-import { createMapSources } from './map-sources';
 import { createNotificationService } from './notification.adapter';
 import { createOfflinePackService } from './offline-pack.adapter';
 import { createPngUri, decodePng, releasePngUri } from './png-codec';
@@ -49,8 +48,7 @@ export const createServices = (config: AppConfig): Services => {
     getInitialPlace: () => findLargestTown(device.timeZoneId ?? '') ?? GREENWICH,
     handoff: createHandoffService(),
     keyboard: createKeyboardService(),
-    map: createMapService(config.mapboxToken),
-    mapSources: createMapSources(config),
+    map: createMapService(config),
     notifications: createNotificationService(),
     offlinePacks: createOfflinePackService(),
     overlayImages: { createUri: createPngUri, releaseUri: releasePngUri },

@@ -5,7 +5,6 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createCompassService } from './compass.adapter';
 import { createMapService } from './map.service';
-import { createMapSources } from './map-sources';
 import { createOfflinePackService } from './offline-pack.adapter';
 import { createPositionService } from './position.service';
 
@@ -14,7 +13,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
-  watchHeadingAsync: jest.fn(),
+  watchHeadingAsync: jest.fn(async () => ({ remove: () => undefined })),
 }));
 jest.mock('expo-sensors', () => ({
   Magnetometer: { isAvailableAsync: jest.fn() },
@@ -23,7 +22,6 @@ jest.mock('expo-sensors', () => ({
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
   getOrientationAsync: jest.fn(),
-  addOrientationChangeListener: () => ({ remove: () => undefined }),
 }));
 
 const { RNMBXModule, RNMBXOfflineModule } = NativeModules;
@@ -31,8 +29,10 @@ const { RNMBXModule, RNMBXOfflineModule } = NativeModules;
 beforeEach(() => jest.useFakeTimers());
 
 describe('the Mapbox setup', () => {
+  const CONFIG = { mapboxToken: 'pk.test', openStreetMapTileUrl: 'https://tiles.test/{z}/{x}/{y}.png' };
+
   it('switches telemetry off after setting the token', () => {
-    createMapService('pk.test');
+    createMapService(CONFIG);
 
     expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
     expect(RNMBXModule.setTelemetryEnabled.mock.invocationCallOrder[0]).toBeGreaterThan(
@@ -41,9 +41,7 @@ describe('the Mapbox setup', () => {
   });
 
   it('sends its User-Agent for a pattern that matches a whole OpenStreetMap URL', () => {
-    RNMBXModule.addCustomHeaderWithOptions = jest.fn();
-
-    createMapSources({ mapboxToken: null, openStreetMapTileUrl: 'https://tiles.test/{z}/{x}/{y}.png' });
+    createMapService(CONFIG);
 
     const [name, value, { urlRegexp }] = RNMBXModule.addCustomHeaderWithOptions.mock.lastCall;
     expect([name, value]).toEqual(['User-Agent', expect.stringMatching(/^Ridgelight\//)]);
@@ -57,11 +55,12 @@ describe('the Mapbox setup', () => {
 describe('the offline pack adapter', () => {
   let packCount = 0;
 
-  const emit = (eventName, payload) => DeviceEventEmitter.emit(eventName, { payload });
+  const emit = (eventName, payload) =>
+    DeviceEventEmitter.emit(eventName, { payload: { requiredResourceCount: 8, ...payload } });
 
   const startDownload = async ({
     exists = false,
-    initialStatus = { state: 'Active', percentage: null },
+    getPackStatus = async () => ({ state: 'Active', percentage: null }),
   } = {}) => {
     const name = `pack-${packCount++}`;
     const nativePack = { metadata: JSON.stringify({ name }) };
@@ -69,7 +68,7 @@ describe('the offline pack adapter', () => {
       getPacks: async () => (exists ? [nativePack] : []),
       createPack: jest.fn(async () => nativePack),
       resumePackDownload: jest.fn(async () => undefined),
-      getPackStatus: async () => initialStatus,
+      getPackStatus,
     });
     const onProgress = jest.fn();
     const abortController = new AbortController();
@@ -114,10 +113,31 @@ describe('the offline pack adapter', () => {
 
   it('resolves for a pack that completed before createPack returned', async () => {
     const { download } = await startDownload({
-      initialStatus: { state: 'Complete', completedResourceSize: 7 },
+      getPackStatus: async () => ({ state: 'Complete', requiredResourceCount: 8, completedResourceSize: 7 }),
     });
 
     await expect(download).resolves.toBe(7);
+  });
+
+  it.each([
+    ['is complete at 0 of 0 resources', async () => ({ state: 'Complete', requiredResourceCount: 0 })],
+    ['is not stored yet', () => Promise.reject(new Error('Region does not exist.'))],
+  ])('keeps downloading when the first status %s', async (_label, getPackStatus) => {
+    const { name, download } = await startDownload({ getPackStatus });
+
+    emit('Progress', { name, state: 'Complete', percentage: 100, completedResourceSize: 4000 });
+
+    await expect(download).resolves.toBe(4000);
+  });
+
+  it('keeps downloading after an event that is complete at 0 of 0 resources', async () => {
+    const { name, download } = await startDownload();
+
+    emit('Progress', { name, state: 'Complete', percentage: NaN, requiredResourceCount: 0 });
+    await jest.advanceTimersByTimeAsync(0);
+    emit('Progress', { name, state: 'Complete', percentage: 100, completedResourceSize: 4000 });
+
+    await expect(download).resolves.toBe(4000);
   });
 
   it('rejects on an error event', async () => {
@@ -171,6 +191,12 @@ describe('the position adapter', () => {
 });
 
 describe('the compass adapter', () => {
+  const emitHeading = (orientation) => {
+    ScreenOrientation.getOrientationAsync.mockResolvedValue(ScreenOrientation.Orientation[orientation]);
+    ExpoLocation.watchHeadingAsync.mock.lastCall[0]({ magHeading: 350, trueHeading: -1 });
+    return jest.advanceTimersByTimeAsync(0);
+  };
+
   it("asks the sensor that detects this platform's magnetometer", async () => {
     Magnetometer.isAvailableAsync.mockResolvedValue(Platform.OS === 'ios');
     MagnetometerUncalibrated.isAvailableAsync.mockResolvedValue(Platform.OS !== 'ios');
@@ -183,12 +209,22 @@ describe('the compass adapter', () => {
     ['LANDSCAPE_RIGHT', 80],
     ['LANDSCAPE_LEFT', 260],
   ])('reports the magnetic heading of the screen top in %s', async (orientation, expectedDeg) => {
-    ScreenOrientation.getOrientationAsync.mockResolvedValue(ScreenOrientation.Orientation[orientation]);
     const listener = jest.fn();
     await createCompassService().watchMagneticHeading(listener);
 
-    ExpoLocation.watchHeadingAsync.mock.lastCall[0]({ magHeading: 350, trueHeading: -1 });
+    await emitHeading(orientation);
 
     expect(listener).toHaveBeenCalledWith(expectedDeg);
+  });
+
+  it('reports no heading after it is unsubscribed', async () => {
+    const listener = jest.fn();
+    const unsubscribe = await createCompassService().watchMagneticHeading(listener);
+
+    const emitted = emitHeading('PORTRAIT_UP');
+    unsubscribe();
+    await emitted;
+
+    expect(listener).not.toHaveBeenCalled();
   });
 });

@@ -1,6 +1,7 @@
 import type { StyleSpecification } from 'mapbox-gl';
 
-import { initializeMapRenderer } from './map-renderer';
+import type { AppConfig } from './app-config';
+import { identifyToTileServer, initializeMapRenderer } from './map-renderer';
 import type { WebRendererLoader } from './web-renderer';
 
 /** A style URL, or a style document. */
@@ -11,6 +12,9 @@ export type BaseStyleId = 'streets' | 'satellite' | 'hybrid' | 'light' | 'outdoo
 export interface MapService {
   /** Null when there is no tile provider, as with a missing token. */
   styleUrls: Record<BaseStyleId, string> | null;
+  /** Null without a Mapbox token. */
+  hillshadeUrl: string | null;
+  openStreetMapTileUrl: string;
   /** Null on a phone, and on the web without a token, where the outline's renderer draws every style. */
   loadWebRenderer: WebRendererLoader | null;
 }
@@ -24,7 +28,18 @@ const MAPBOX_STYLE_URLS: Record<BaseStyleId, string> = {
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
 
-export const createMapService = (mapboxToken: string | null): MapService => ({
-  styleUrls: mapboxToken ? MAPBOX_STYLE_URLS : null,
-  loadWebRenderer: initializeMapRenderer(mapboxToken),
-});
+const MAPBOX_HILLSHADE_URL = 'mapbox://mapbox.mapbox-terrain-dem-v1';
+
+export const createMapService = ({
+  mapboxToken,
+  openStreetMapTileUrl,
+}: Pick<AppConfig, 'mapboxToken' | 'openStreetMapTileUrl'>): MapService => {
+  const loadWebRenderer = initializeMapRenderer(mapboxToken);
+  identifyToTileServer(openStreetMapTileUrl);
+  return {
+    styleUrls: mapboxToken ? MAPBOX_STYLE_URLS : null,
+    hillshadeUrl: mapboxToken ? MAPBOX_HILLSHADE_URL : null,
+    openStreetMapTileUrl,
+    loadWebRenderer,
+  };
+};

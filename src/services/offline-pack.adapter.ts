@@ -2,12 +2,16 @@ import { offlineManager, OfflinePackDownloadState } from '@rnmapbox/maps';
 
 import type { OfflinePackService, PackDefinition } from './offline-pack.service';
 
-/** Android sends no counts for a pack that has not started. */
+/** No counts are sent for a pack that has not started. */
 interface PackStatus {
   state: string | number;
   percentage: number | null;
+  requiredResourceCount?: number;
   completedResourceSize?: number;
 }
+
+/** Both platforms report a pack as complete, at 0 of 0 resources, until they have counted its tiles. */
+const hasResourceCount = ({ requiredResourceCount = 0 }: PackStatus): boolean => requiredResourceCount > 0;
 
 /** Resolves when downloading has started, not when it ends. */
 const startPack = async (
@@ -15,9 +19,16 @@ const startPack = async (
   onStatus: (status: PackStatus) => void,
   onError: (error: Error) => void,
 ): Promise<void> => {
-  const handleProgress = (_pack: unknown, status: PackStatus): void => onStatus(status);
   const handleError = (_pack: unknown, { message }: { message: string }): void =>
     onError(new Error(`Pack ${name} failed: ${message}`));
+  const handleProgress = (_pack: unknown, status: PackStatus): void => {
+    if (hasResourceCount(status)) {
+      onStatus(status);
+    } else if (status.state === OfflinePackDownloadState.Complete) {
+      // The manager removes its listeners after this event.
+      void Promise.resolve().then(() => offlineManager.subscribe(name, handleProgress, handleError));
+    }
+  };
 
   const existingPack = await offlineManager.getPack(name);
   if (existingPack) {
@@ -41,7 +52,9 @@ const startPack = async (
   }
   // The manager drops events that arrive before createPack resolves, which includes the end of a cached pack.
   const pack = await offlineManager.getPack(name);
-  if (pack) onStatus(await pack.status());
+  // The status query rejects until the tile store holds the region. Its events then report the result.
+  const status = await pack?.status().catch(() => null);
+  if (status && hasResourceCount(status)) onStatus(status);
 };
 
 export const createOfflinePackService = (): OfflinePackService | null => ({

@@ -11,7 +11,6 @@ import type { ElevationService } from './elevation.service';
 import type { HandoffService } from './handoff.service';
 import type { KeyboardService } from './key-press';
 import type { MapService } from './map.service';
-import type { MapSources } from './map-sources';
 import type { NotificationService } from './notification.service';
 import type { OfflinePackService } from './offline-pack.service';
 import type { OverlayImageService } from './overlay-image.service';
@@ -34,7 +33,6 @@ export interface Services extends Storage {
   handoff: HandoffService;
   keyboard: KeyboardService | null;
   map: MapService;
-  mapSources: MapSources;
   notifications: NotificationService | null;
   offlinePacks: OfflinePackService | null;
   overlayImages: OverlayImageService;

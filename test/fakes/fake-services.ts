@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { createServerBillingService } from '@/services/billing.service';
-import { createMapService } from '@/services/map.service';
 import { createStorage } from '@/storage/storage';
 
 import { createFakeAr } from './fake-ar';
@@ -10,6 +9,7 @@ import { createFakeDevice } from './fake-device';
 import { createFakeDocuments } from './fake-documents';
 import { createFakeElevation } from './fake-elevation';
 import { createFakeHandoff } from './fake-handoff';
+import { createFakeMap } from './fake-map';
 import { createFakeNotifications } from './fake-notifications';
 import { createFakeOfflinePacks } from './fake-offline-packs';
 import { createFakeOverlayImages } from './fake-overlay-images';
@@ -29,11 +29,7 @@ export const createFakeServices = (overrides = {}) => ({
   elevation: createFakeElevation(),
   getInitialPlace: () => ({ name: 'London', lat: 51.5, lon: -0.13 }),
   handoff: createFakeHandoff(),
-  map: createMapService('pk.test'),
-  mapSources: {
-    hillshadeUrl: 'mapbox://mapbox.mapbox-terrain-dem-v1',
-    openStreetMapTileUrl: 'https://tiles.test/{z}/{x}/{y}.png',
-  },
+  map: createFakeMap(),
   compass: createFakeCompass(),
   notifications: createFakeNotifications(),
   offlinePacks: createFakeOfflinePacks(),

@@ -1,11 +1,11 @@
 import { RasterDemSource } from '@rnmapbox/maps';
 import { act, screen } from '@testing-library/react-native';
 
-import { createMapService } from '@/services/map.service';
 import { mainCameraStore } from '@/stores/camera.store';
 import { usePinStore } from '@/stores/pin.store';
 
 import { createFakeConnectivity } from '../fakes/fake-connectivity';
+import { createFakeMap } from '../fakes/fake-map';
 import { createFakeCompass, createFakePosition } from '../fakes/fake-position';
 import { getMapView, getOverlayFeatures, longPressMap } from '../support/map-screen';
 import { advanceTime, layOutMaps, navigate, press, renderApp, typeText } from '../support/render-app';
@@ -127,7 +127,7 @@ describe('a style that does not load', () => {
   });
 
   it('is never requested without a token', async () => {
-    await renderApp({ services: { map: createMapService(null) } });
+    await renderApp({ services: { map: createFakeMap(null) } });
 
     expect(getStyleLayerIds()).toContain('land');
   });
@@ -147,7 +147,9 @@ describe('a loaded style', () => {
     await advanceTime(1000);
     expect(screen.getByLabelText('Loading the map')).toBeOnTheScreen();
 
-    await settle(getMapView().props.onMapIdle);
+    await settle(() =>
+      getMapView().props.onMapIdle({ properties: { center: [0, 0], zoom: 9, heading: 0, pitch: 0 } }),
+    );
 
     expect(screen.queryByLabelText('Loading the map')).toBeNull();
   });

@@ -4,11 +4,12 @@ import { NativeModules } from 'react-native';
 
 import { resetStores } from './store-registry';
 
-// The native modules export these event types, and the library's own mock lacks them.
+// The native modules export these event types and this method, and the library's own mock lacks them.
 Object.assign(NativeModules.RNMBXModule.EventTypes, {
   MapLoadingError: 'MapLoadingError',
   CameraChanged: 'CameraChanged',
 });
+NativeModules.RNMBXModule.addCustomHeaderWithOptions = jest.fn();
 
 jest.mock('zustand', () => jest.requireActual('./store-registry').trackedZustand);
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));

@@ -42,7 +42,7 @@ export const BaseMap = ({
   ...canvasProps
 }: BaseMapProps): ReactElement => {
   const { cameraStore, insets } = canvasProps;
-  const { hillshadeUrl } = useServices().mapSources;
+  const { hillshadeUrl } = useServices().map;
   const palette = usePalette();
   const isDimmed = useSettingsStore((state) => state.isRedScreen) || isNightMode;
   const mapType = isDimmed && chosenType === 'standard' ? 'dark' : chosenType;

@@ -36,7 +36,7 @@ const getOpenStreetMapStyle = memoizeLast((tileUrl: string, palette: Palette): S
 
 /** Returns the style of a map type, or null when it has none: no token, or no downloaded region. */
 export const useRequestedStyle = (mapType: BaseMapType): MapStyle | null => {
-  const { map, mapSources } = useServices();
+  const { map } = useServices();
   const palette = usePalette();
   const regions = useOfflineRegionsStore((state) => state.regions);
   const offlineStyleType = usePinStore(
@@ -45,7 +45,7 @@ export const useRequestedStyle = (mapType: BaseMapType): MapStyle | null => {
         ?.styleType,
   );
 
-  if (mapType === 'osm') return getOpenStreetMapStyle(mapSources.openStreetMapTileUrl, palette);
+  if (mapType === 'osm') return getOpenStreetMapStyle(map.openStreetMapTileUrl, palette);
   const styleId =
     mapType === 'offline' ? offlineStyleType && OFFLINE_STYLE_IDS[offlineStyleType] : STYLE_IDS[mapType];
   return (styleId && map.styleUrls?.[styleId]) ?? null;
