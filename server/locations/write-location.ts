@@ -17,7 +17,7 @@ const clampDateTime = (dateTime: string, nowMs: number): string =>
 
 /** Times are clamped so that a fast clock does not win later conflicts. */
 const toIncomingLocation = (id: string, request: PushRequest, nowMs: number): UnversionedLocation => {
-  const { baseRevision: _baseRevision, mutationId: _mutationId, ...content } = request;
+  const { baseRevision: _baseRevision, base: _base, mutationId: _mutationId, ...content } = request;
   return {
     ...content,
     id,
@@ -71,7 +71,7 @@ export const writeLocation = async (
   }
 
   const incoming = toIncomingLocation(id, request, nowMs);
-  const { winner, loser, isApplied } = resolveWrite(incoming, request.baseRevision, stored);
+  const { winner, loser, isApplied } = resolveWrite(incoming, request, stored);
   // A write without a stored row always has a winner.
   const location = winner ? await saveWinner(transaction, winner) : stored!;
   const conflictCopy = loser && (await transaction.saveLocation(createConflictCopy(loser)));

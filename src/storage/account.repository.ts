@@ -29,7 +29,8 @@ const transferLocations = async (
   ]);
   await connection.runAsync(
     `UPDATE OR IGNORE locations
-     SET owner_account_id = ?, sync_state = ?, revision = 0, request_json = NULL, rejected_edit_count = NULL
+     SET owner_account_id = ?, sync_state = ?, revision = 0, base_json = NULL, request_json = NULL,
+       rejected_edit_count = NULL
      WHERE owner_account_id IS ?`,
     [newOwner, newOwner === null ? 'local' : 'pending', previousOwner],
   );
@@ -59,9 +60,7 @@ export const createAccountRepository = (database: Database): AccountRepository =
       await connection.runAsync('UPDATE sync_accounts SET is_current = (id = ?)', [id]);
     }),
 
-  deactivateAccount: async () => {
-    await database.query('UPDATE sync_accounts SET is_current = 0');
-  },
+  deactivateAccount: () => database.execute('UPDATE sync_accounts SET is_current = 0'),
 
   releaseAccount: (id) =>
     database.runTransaction(async (connection) => {
@@ -69,7 +68,6 @@ export const createAccountRepository = (database: Database): AccountRepository =
       await connection.runAsync('DELETE FROM sync_accounts WHERE id = ?', [id]);
     }),
 
-  writeSyncTime: async (id, syncedAtMs) => {
-    await database.query('UPDATE sync_accounts SET synced_at_ms = ? WHERE id = ?', [syncedAtMs, id]);
-  },
+  writeSyncTime: (id, syncedAtMs) =>
+    database.execute('UPDATE sync_accounts SET synced_at_ms = ? WHERE id = ?', [syncedAtMs, id]),
 });

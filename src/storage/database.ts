@@ -10,7 +10,7 @@ export interface SqlConnection {
 export interface Database {
   query: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
   /** Runs one statement, which SQLite applies atomically. */
-  execute: (sql: string, parameters: SqlValue[]) => Promise<void>;
+  execute: (sql: string, parameters?: SqlValue[]) => Promise<void>;
   /** Commits when `task` resolves and rolls back when it rejects. Inside `task`, use only its connection. */
   runTransaction: <Result>(task: (connection: SqlConnection) => Promise<Result>) => Promise<Result>;
 }
@@ -28,7 +28,7 @@ export const createDatabase = (openConnection: () => Promise<SqlConnection>): Da
 
   return {
     query: (sql, parameters = []) => enqueue((connection) => connection.getAllAsync(sql, parameters)),
-    execute: (sql, parameters) =>
+    execute: (sql, parameters = []) =>
       enqueue(async (connection) => void (await connection.runAsync(sql, parameters))),
     runTransaction: (task) =>
       enqueue(async (connection) => {

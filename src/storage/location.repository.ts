@@ -5,8 +5,10 @@ import {
   CONTENT_COLUMNS,
   LOCATION_COLUMNS,
   type LocationRow,
+  runLocationWrite,
   toContentValues,
   toLocation,
+  upsertLocations,
 } from './location-row';
 
 /** The signed-in account, or null for the rows that belong to no account. */
@@ -26,34 +28,30 @@ export interface LocationRepository {
   ) => Promise<Location[]>;
 }
 
-const ROWS_PER_STATEMENT = 200;
-
 export const RECORD_LOCAL_EDIT = `
   edit_count = edit_count + 1, sync_state = iif(owner_account_id IS NULL, 'local', 'pending')`;
 
-const createUpsertSql = (rowCount: number): string => `
-  INSERT INTO locations (${CONTENT_COLUMNS.join(', ')}, owner_account_id, sync_state, edit_count)
-  VALUES ${Array(rowCount).fill('(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 1)').join(', ')}
-  ON CONFLICT DO UPDATE SET
-    name = excluded.name, lat = excluded.lat, lon = excluded.lon, elevation_m = excluded.elevation_m,
-    time_zone_id = excluded.time_zone_id, notes = excluded.notes, is_home = excluded.is_home,
-    updated_at = excluded.updated_at, deleted_at = excluded.deleted_at, ${RECORD_LOCAL_EDIT}`;
+/** In the order of toUpsertValues. */
+const UPSERT_COLUMNS = [...CONTENT_COLUMNS, 'owner_account_id', 'sync_state', 'edit_count'];
+
+const OVERWRITE_SQL = `SET
+  name = excluded.name, lat = excluded.lat, lon = excluded.lon, elevation_m = excluded.elevation_m,
+  time_zone_id = excluded.time_zone_id, notes = excluded.notes, is_home = excluded.is_home,
+  updated_at = excluded.updated_at, deleted_at = excluded.deleted_at, ${RECORD_LOCAL_EDIT}`;
 
 const toUpsertValues = (owner: OwnerAccountId, location: UnsavedLocation): SqlValue[] => [
   ...toContentValues(location),
   owner,
   owner === null ? 'local' : 'pending',
+  1,
 ];
-
-const runWrite = async (connection: SqlConnection, sql: string, values: SqlValue[]): Promise<Location[]> =>
-  (await connection.getAllAsync<LocationRow>(`${sql} RETURNING ${LOCATION_COLUMNS}`, values)).map(toLocation);
 
 const clearOtherHomes = (
   connection: SqlConnection,
   owner: OwnerAccountId,
   home: UnsavedLocation,
 ): Promise<Location[]> =>
-  runWrite(
+  runLocationWrite(
     connection,
     `UPDATE locations SET is_home = 0, ${RECORD_LOCAL_EDIT}
      WHERE is_home = 1 AND id != ? AND owner_account_id IS ?`,
@@ -71,12 +69,11 @@ export const createLocationRepository = (database: Database): LocationRepository
 
   writeLocations: (owner, locations) =>
     database.runTransaction(async (connection) => {
-      const changed: Location[] = [];
-      for (let start = 0; start < locations.length; start += ROWS_PER_STATEMENT) {
-        const batch = locations.slice(start, start + ROWS_PER_STATEMENT);
-        const values = batch.flatMap((location) => toUpsertValues(owner, location));
-        changed.push(...(await runWrite(connection, createUpsertSql(batch.length), values)));
-      }
+      const changed = await upsertLocations(connection, {
+        columns: UPSERT_COLUMNS,
+        rows: locations.map((location) => toUpsertValues(owner, location)),
+        updateSql: OVERWRITE_SQL,
+      });
       const home = locations.find((location) => location.isHome);
       if (home) changed.push(...(await clearOtherHomes(connection, owner, home)));
       return changed;
@@ -84,7 +81,7 @@ export const createLocationRepository = (database: Database): LocationRepository
 
   markLocationDeleted: (owner, id, deletedAt) =>
     database.runTransaction((connection) =>
-      runWrite(
+      runLocationWrite(
         connection,
         `UPDATE locations SET deleted_at = ?, updated_at = ?, is_home = 0, ${RECORD_LOCAL_EDIT}
          WHERE id = ? AND owner_account_id IS ?`,
@@ -95,7 +92,7 @@ export const createLocationRepository = (database: Database): LocationRepository
   // The elevation is derived, so updated_at stays: it must not win a conflict against a real edit.
   writeElevation: (owner, { id, lat, lon }, elevationM) =>
     database.runTransaction((connection) =>
-      runWrite(
+      runLocationWrite(
         connection,
         `UPDATE locations SET elevation_m = ?, ${RECORD_LOCAL_EDIT}
          WHERE id = ? AND lat = ? AND lon = ? AND deleted_at IS NULL AND owner_account_id IS ?`,

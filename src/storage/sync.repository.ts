@@ -2,7 +2,7 @@ import type { Location } from '@/domain/locations/location';
 import type { PullResponse, PushRequest, PushResponse } from '@/domain/sync/protocol';
 
 import type { Database, SqlConnection } from './database';
-import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
+import { LOCATION_COLUMNS, type LocationRow, toBaseJson, toLocation } from './location-row';
 import { storeRemoteLocations } from './remote-locations';
 
 export interface Upload {
@@ -10,9 +10,8 @@ export interface Upload {
   request: PushRequest;
 }
 
-/** `response` is null when the server rejected the request. */
-export interface UploadResult {
-  id: string;
+export interface UploadResult extends Upload {
+  /** Null when the server rejected the request. */
   response: PushResponse | null;
 }
 
@@ -35,6 +34,7 @@ export interface SyncRepository {
 
 type PendingRow = LocationRow & {
   baseRevision: number;
+  baseJson: string | null;
   conflictOf: string | null;
   requestJson: string | null;
 };
@@ -45,12 +45,13 @@ const HAS_KEY = 'id = ? AND owner_account_id = ?';
 const prepareUpload = async (
   connection: SqlConnection,
   accountId: string,
-  { baseRevision, conflictOf, requestJson, ...row }: PendingRow,
+  { baseRevision, baseJson, conflictOf, requestJson, ...row }: PendingRow,
   createUuid: () => string,
 ): Promise<Upload> => {
   const { id, syncState: _syncState, ...content } = toLocation(row);
   if (requestJson !== null) return { id, request: JSON.parse(requestJson) };
-  const request: PushRequest = { ...content, conflictOf, baseRevision, mutationId: createUuid() };
+  const base = baseJson === null ? undefined : JSON.parse(baseJson);
+  const request: PushRequest = { ...content, conflictOf, baseRevision, base, mutationId: createUuid() };
   await connection.runAsync(
     `UPDATE locations SET request_json = ?, request_edit_count = edit_count WHERE ${HAS_KEY}`,
     [JSON.stringify(request), id, accountId],
@@ -61,7 +62,7 @@ const prepareUpload = async (
 const closeRequest = async (
   connection: SqlConnection,
   accountId: string,
-  { id, response }: UploadResult,
+  { id, request, response }: UploadResult,
 ): Promise<void> => {
   if (!response) {
     await connection.runAsync(
@@ -70,15 +71,17 @@ const closeRequest = async (
     );
     return;
   }
+  const { appliedRevision } = response;
   // An unchanged row takes revision 0, so that the server's version replaces it.
   // A row that was edited during the request stays pending, based on the revision that holds the request.
   await connection.runAsync(
     `UPDATE locations SET
        request_json = NULL,
        sync_state = iif(edit_count = request_edit_count, 'synced', 'pending'),
-       revision = iif(edit_count = request_edit_count, 0, ifnull(?, revision))
+       revision = iif(edit_count = request_edit_count, 0, ifnull(?, revision)),
+       base_json = ifnull(?, base_json)
      WHERE ${HAS_KEY}`,
-    [response.appliedRevision, id, accountId],
+    [appliedRevision, appliedRevision === null ? null : toBaseJson(request), id, accountId],
   );
 };
 
@@ -86,7 +89,8 @@ export const createSyncRepository = (database: Database): SyncRepository => ({
   prepareUploads: (accountId, limit, createUuid) =>
     database.runTransaction(async (connection) => {
       const rows = await connection.getAllAsync<PendingRow>(
-        `SELECT ${LOCATION_COLUMNS}, revision AS baseRevision, conflict_of AS conflictOf, request_json AS requestJson
+        `SELECT ${LOCATION_COLUMNS}, revision AS baseRevision, base_json AS baseJson, conflict_of AS conflictOf,
+           request_json AS requestJson
          FROM locations WHERE ${IS_PENDING} AND rejected_edit_count IS NOT edit_count
          ORDER BY is_home LIMIT ?`,
         [accountId, limit],
@@ -121,17 +125,15 @@ export const createSyncRepository = (database: Database): SyncRepository => ({
     }),
 
   readBacklog: async (accountId) => {
-    const rows = await database.query<{ id: string; isRejected: number }>(
-      `SELECT id, rejected_edit_count IS edit_count AS isRejected FROM locations WHERE ${IS_PENDING}`,
+    const [row] = await database.query<{ pendingCount: number; rejectedIdsJson: string }>(
+      `SELECT count(*) AS pendingCount,
+         json_group_array(id) FILTER (WHERE rejected_edit_count IS edit_count) AS rejectedIdsJson
+       FROM locations WHERE ${IS_PENDING}`,
       [accountId],
     );
-    return {
-      pendingCount: rows.length,
-      rejectedIds: rows.filter((row) => row.isRejected).map((row) => row.id),
-    };
+    return { pendingCount: row!.pendingCount, rejectedIds: JSON.parse(row!.rejectedIdsJson) };
   },
 
-  clearRejections: async (accountId) => {
-    await database.query(`UPDATE locations SET rejected_edit_count = NULL WHERE ${IS_PENDING}`, [accountId]);
-  },
+  clearRejections: (accountId) =>
+    database.execute(`UPDATE locations SET rejected_edit_count = NULL WHERE ${IS_PENDING}`, [accountId]),
 });

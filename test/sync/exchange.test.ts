@@ -129,6 +129,78 @@ it('transfers more rows than fit in one page', async () => {
   expect(await laptop.list()).toHaveLength(1006);
 });
 
+describe.each([
+  ['before', () => syncInOrder(phone, laptop, phone)],
+  ['after', () => syncInOrder(laptop, phone, laptop)],
+])('a metadata change that is uploaded %s an edit from another device', (_order, syncBothDevices) => {
+  const fillElevation = () => phone.storage.locationRepository.writeElevation(session.accountId, ridge, 2061);
+  const setHome = () => phone.save({ ...ridge, isHome: true, updatedAt: offsetTime(-5) });
+
+  it('adds the elevation to the edit', async () => {
+    await fillElevation();
+    await rename(laptop, 'Laptop');
+    await syncBothDevices();
+    expect(await phone.list()).toMatchObject([{ name: 'Laptop', elevationM: 2061, syncState: 'synced' }]);
+  });
+
+  it('drops the elevation when the edit moves the location', async () => {
+    await fillElevation();
+    await laptop.save({ ...ridge, lat: 47, updatedAt: offsetTime(-10) });
+    await syncBothDevices();
+    expect(await phone.list()).toMatchObject([{ lat: 47, elevationM: null }]);
+  });
+
+  it('adds the home flag to the edit', async () => {
+    await setHome();
+    await rename(laptop, 'Laptop');
+    await syncBothDevices();
+    expect(await laptop.list()).toMatchObject([{ name: 'Laptop', isHome: true }]);
+  });
+
+  it('keeps a new home when the edit is to the previous home', async () => {
+    await setHome();
+    await syncInOrder(phone, laptop);
+    await phone.save({ name: 'Cabin', isHome: true });
+    await laptop.save({ ...ridge, name: 'Old home', isHome: true, updatedAt: offsetTime(-1) });
+    await syncBothDevices();
+    expect(await laptop.list()).toMatchObject([
+      { name: 'Cabin', isHome: true },
+      { name: 'Old home', isHome: false },
+    ]);
+  });
+
+  it.each([
+    ['an elevation', fillElevation],
+    ['a home flag', setHome],
+  ])('does not restore a deleted location with %s', async (_name, changeMetadata) => {
+    await changeMetadata();
+    await laptop.remove(ridge.id, offsetTime(-10));
+    await syncBothDevices();
+    expect([await phone.list(), await laptop.list()]).toEqual([[], []]);
+  });
+});
+
+it("keeps another device's edit when a row is edited during the upload of its elevation", async () => {
+  await rename(laptop, 'Laptop', -10);
+  await laptop.sync();
+  await phone.storage.locationRepository.writeElevation(session.accountId, ridge, 2061);
+  phone.interceptNextResponse(() => rename(phone, 'Phone', -5));
+  await phone.sync();
+  expect(await phone.listNames()).toEqual(['Laptop (conflict)', 'Phone']);
+});
+
+it('treats an edit that reverts an acknowledged request as a change', async () => {
+  await rename(phone, 'First', -20);
+  phone.interceptNextResponse(async () => {
+    await laptop.sync();
+    await laptop.storage.locationRepository.writeElevation(session.accountId, ridge, 2061);
+    await laptop.sync();
+    await rename(phone, 'Ridge', -10);
+  });
+  await phone.sync();
+  expect(await phone.listNames()).toEqual(['Ridge']);
+});
+
 describe('refusals', () => {
   it('flags a rejected row once and uploads the others', async () => {
     const invalid = await phone.save({ name: 'Invalid', lat: 91 });

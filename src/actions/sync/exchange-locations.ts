@@ -16,7 +16,7 @@ export interface Exchange {
   /** Responses that arrive after `session.signal` is aborted are discarded. */
   session: ServerSession;
   /** Receives the changed rows after each commit. */
-  onChange: (changed: Location[]) => void;
+  onChange: (changed: Location[]) => Promise<void>;
 }
 
 const throwIfAborted = ({ signal }: ServerSession): void => {
@@ -25,14 +25,14 @@ const throwIfAborted = ({ signal }: ServerSession): void => {
 
 const sendUpload = async (session: ServerSession, { id, request }: Upload): Promise<UploadResult> => {
   try {
-    return { id, response: await putLocation(session, id, request) };
+    return { id, request, response: await putLocation(session, id, request) };
   } catch (error) {
-    if (isRejectionError(error)) return { id, response: null };
+    if (isRejectionError(error)) return { id, request, response: null };
     throw error;
   }
 };
 
-/** A home goes last. It makes the server revise the previous home, whose own upload would then conflict. */
+/** A home goes last. It makes the server revise the previous home, whose own upload would then be stale. */
 const groupUploads = (uploads: Upload[]): Upload[][] => {
   const others = uploads.filter(({ request }) => !request.isHome);
   const groups: Upload[][] = [];
@@ -64,7 +64,7 @@ const pushLocations = async (
     if (uploads.length === 0) return;
     const { results, failure } = await sendUploads(session, uploads);
     throwIfAborted(session);
-    onChange(await syncRepository.storeUploadResults(accountId, results));
+    await onChange(await syncRepository.storeUploadResults(accountId, results));
     if (failure) throw failure.reason;
   }
 };
@@ -76,7 +76,7 @@ const pullLocations = async (
   for (;;) {
     const page = await getLocationChanges(session, await syncRepository.readCursor(accountId));
     throwIfAborted(session);
-    onChange(await syncRepository.storePage(accountId, page));
+    await onChange(await syncRepository.storePage(accountId, page));
     if (!page.hasMore) return;
   }
 };

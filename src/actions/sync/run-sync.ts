@@ -36,15 +36,20 @@ export const runSync = async (
   const { account, token } = useAccountStore.getState();
   if (!account || !token || useSyncStore.getState().pauseCount > 0) return 'skipped';
   const accountId = account.id;
+  const publishChanges = (changed: Location[]): Promise<void> => {
+    onChange(accountId, changed);
+    return loadBacklog(services, accountId);
+  };
 
   try {
-    await callWithSession(services, (session) =>
-      exchangeLocations(services, {
+    await callWithSession(services, async (session) => {
+      await loadBacklog(services, accountId);
+      await exchangeLocations(services, {
         accountId,
         session: { ...session, signal },
-        onChange: (changed) => onChange(accountId, changed),
-      }),
-    ).finally(() => loadBacklog(services, accountId));
+        onChange: publishChanges,
+      });
+    });
     await recordSyncTime(services, accountId);
     useSyncStore.setState({ hasFailed: false });
     return 'succeeded';

@@ -61,8 +61,8 @@ export const startSync = (services: SyncServices & Pick<Services, 'device'>): Un
 /** Resolves when a sync has ended with any outcome, or when `signal` aborts. Offline, it resolves at once. */
 export const syncIfOnline = async (signal: AbortSignal): Promise<void> => {
   if (!useConnectivityStore.getState().isOnline) return;
-  const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
-  await Promise.race([activeScheduler?.runNow(), abortion]);
+  const abortPromise = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  await Promise.race([activeScheduler?.runNow(), abortPromise]);
 };
 
 /** A sync that the user asked for. It also retries rejected rows, and reports a failure. */

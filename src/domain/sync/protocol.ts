@@ -31,8 +31,19 @@ export const pullResponseSchema = z.object({
   hasMore: z.boolean(),
 });
 
+const baseVersionSchema = locationContentSchema.pick({
+  name: true,
+  notes: true,
+  lat: true,
+  lon: true,
+  isHome: true,
+  deletedAt: true,
+});
+
 export const pushRequestSchema = locationContentSchema.extend({
   baseRevision: revisionSchema,
+  /** The version that the edit was made on. It tells the server which side changed the content. */
+  base: baseVersionSchema.optional(),
   mutationId: idSchema,
   conflictOf: conflictOfSchema.default(null),
 });
@@ -44,6 +55,7 @@ export const pushResponseSchema = z.object({
   appliedRevision: revisionSchema.nullable(),
 });
 
+export type BaseVersion = z.infer<typeof baseVersionSchema>;
 export type RemoteLocation = z.infer<typeof remoteLocationSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
