@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { aimCriteria } from '@/domain/search/alignment-criteria';
+import { aimCriteria, DEFAULT_ALIGNMENT_CRITERIA } from '@/domain/search/alignment-criteria';
 import { MAX_SEARCH_YEAR_COUNT } from '@/domain/search/search-period';
 import { findNearestTrackPoint, type TrackPoint } from '@/domain/shot/observer-track';
 import type { DiscBody } from '@/domain/terrain/upper-limb';
@@ -17,7 +17,7 @@ import { openMap } from './navigation';
 import { setNightMode } from './night-mode';
 import { persistPreference } from './persist-preference';
 import { movePin } from './pin';
-import { revealBothPins } from './secondary-pin';
+import { openLineOfSight, revealBothPins } from './secondary-pin';
 import { selectTime } from './time';
 import { showToast } from './toast';
 
@@ -31,9 +31,16 @@ export const startFind = async (
   return persistPreference(services, FIND_KEY, useFindStore);
 };
 
+export const addSubjectOnMap = (): void => {
+  openLineOfSight();
+  openMap();
+};
+
 /** Points the search at the subject's top. `assumesLevelGround` tells the user that terrain was missing. */
 export const aimSearch = (top: HorizontalPosition, assumesLevelGround: boolean): void => {
-  updateFindState({ criteria: aimCriteria(useFindStore.getState().criteria, top) });
+  updateFindState({
+    criteria: aimCriteria(useFindStore.getState().criteria ?? DEFAULT_ALIGNMENT_CRITERIA, top),
+  });
   if (assumesLevelGround)
     showToast({ kind: 'info', title: t('find.assumedLevel.title'), message: t('find.assumedLevel.message') });
 };

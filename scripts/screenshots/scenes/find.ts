@@ -14,8 +14,14 @@ const waitForPreview = async (page: Page): Promise<void> => {
     .waitFor({ state: 'hidden' });
 };
 
-const editSearch = async (page: Page, values: Record<string, string>): Promise<void> => {
+const openFirstAnswer = async (page: Page): Promise<void> => {
   await pressTab(page, 'Find');
+  await page.getByText('Full moon over the east skyline').waitFor();
+  await waitForPreview(page);
+};
+
+const editSearch = async (page: Page, values: Record<string, string>): Promise<void> => {
+  await openFirstAnswer(page);
   await pressButton(page, /Edit$/);
   for (const [label, text] of Object.entries(values))
     await page.getByLabel(label, { exact: true }).fill(text);
@@ -54,9 +60,13 @@ const openMilkyWay = async (page: Page): Promise<void> => {
 export const scenes: Scene[] = [
   { name: 'find-subject', prepare: findAtTower },
   {
+    name: 'find-first-open',
+    prepare: openFirstAnswer,
+  },
+  {
     name: 'find-behind-terrain',
     prepare: async (page) => {
-      await pressTab(page, 'Find');
+      await runSearch(page, { 'Lowest altitude': '0', 'Highest altitude': '5' });
       await page.getByText(/^Terrain hides every match/).waitFor();
       await waitForPreview(page);
     },
@@ -100,12 +110,41 @@ export const scenes: Scene[] = [
   {
     name: 'find-lens',
     prepare: async (page) => {
-      await pressTab(page, 'Find');
-      await waitForPreview(page);
+      await openFirstAnswer(page);
       await pressButton(page, /Change the lens/);
     },
   },
+  {
+    name: 'find-portrait',
+    prepare: async (page) => {
+      await findAtTower(page);
+      await pressButton(page, /Change the lens/);
+      await pressTab(page, 'Portrait');
+      await pressButton(page, 'Done');
+      await pressSwitch(page, 'Filter by light');
+      await page.getByRole('checkbox', { name: 'Golden hour' }).click();
+      await waitForPreview(page);
+    },
+  },
+  {
+    name: 'find-red',
+    path: '/settings',
+    prepare: async (page) => {
+      await pressSwitch(page, 'Red screen');
+      await pressButton(page, 'Back');
+      await openFirstAnswer(page);
+    },
+  },
   { name: 'find-milky-way', path: ARCHES_PATH, prepare: openMilkyWay },
+  {
+    name: 'find-milky-way-empty',
+    path: '/plan?lat=69.65&lon=18.96&name=Tromsø',
+    prepare: async (page) => {
+      await pressTab(page, 'Find');
+      await pressTab(page, 'Milky Way nights');
+      await page.getByText('No nights in the coming year').waitFor();
+    },
+  },
   {
     name: 'find-milky-way-form',
     path: ARCHES_PATH,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   computeFieldOfView,
   FOCAL_LENGTH_LIMITS_MM,
+  FRAME_ORIENTATIONS,
   type Lens,
   lensSchema,
   SENSOR_FORMATS,
@@ -16,6 +17,7 @@ import { updateFindState, useFindStore } from '@/stores/find.store';
 import { ActionButton } from '../controls/ActionButton';
 import { AppText } from '../controls/AppText';
 import { Chip } from '../controls/Chip';
+import { SegmentedControl } from '../controls/SegmentedControl';
 import { TextField } from '../forms/TextField';
 import { ModalSheet } from '../layout/ModalSheet';
 
@@ -43,7 +45,16 @@ export const LensSheet = ({ onClose }: LensSheetProps): ReactElement => {
   };
 
   return (
-    <ModalSheet title={t('shot.lens.title')} onClose={onClose}>
+    <ModalSheet
+      title={t('shot.lens.title')}
+      onClose={onClose}
+      footer={<ActionButton label={t('common.done')} onPress={onClose} />}
+    >
+      <SegmentedControl
+        options={FRAME_ORIENTATIONS.map((value) => ({ value, label: t(`shot.lens.orientation.${value}`) }))}
+        value={lens.orientation}
+        onChange={(orientation) => updateLens({ orientation })}
+      />
       <TextField
         label={t('shot.lens.focalLength')}
         value={text}
@@ -81,7 +92,6 @@ export const LensSheet = ({ onClose }: LensSheetProps): ReactElement => {
           ))}
         </View>
       </View>
-      <ActionButton label={t('common.done')} onPress={onClose} />
     </ModalSheet>
   );
 };

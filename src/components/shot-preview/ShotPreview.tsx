@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { computeHorizonDipDeg } from '@/domain/astronomy/horizon';
 import { computePosition } from '@/domain/astronomy/position';
-import { computeAim, computeFramedAzimuths, createShotCamera, isBehindSkyline } from '@/domain/shot/framing';
+import { computeAim, computeVisibleAzimuths, createShotCamera, isBehindSkyline } from '@/domain/shot/framing';
 import { createHorizonProfileQuery, listAzimuthsDeg } from '@/domain/terrain/horizon-profile';
 import { computeDiscRadiusDeg, type DiscBody } from '@/domain/terrain/upper-limb';
 import { describeTerrainStatus } from '@/helpers/describe-terrain-status';
@@ -17,31 +17,36 @@ import { t } from '@/i18n';
 import { useFindStore } from '@/stores/find.store';
 
 import { Chip } from '../controls/Chip';
+import { FrameMask } from './FrameMask';
 import { formatFocalLength, LensSheet } from './LensSheet';
 import { ShotDisc } from './ShotDisc';
 import { ShotGround } from './ShotGround';
 import { ShotSky } from './ShotSky';
 
 const HORIZON_STEP_COUNT = 100;
+/** The default of `maxHeight`, as a fraction of the window's height. */
+const DEFAULT_HEIGHT_FRACTION = 0.62;
 
 interface ShotPreviewProps {
   body: DiscBody;
   timeMs: number;
   subjectView: SubjectView | null;
+  maxHeight?: number;
 }
 
 /** What the chosen lens sees from the pin: the sky, the disc, the skyline and the subject, all to scale. */
-export const ShotPreview = ({ body, timeMs, subjectView }: ShotPreviewProps): ReactElement => {
+export const ShotPreview = ({ body, timeMs, subjectView, maxHeight }: ShotPreviewProps): ReactElement => {
   const { formatAzimuth, formatDate, formatTime } = useFormatter();
   const observer = useObserver();
   const lens = useFindStore((state) => state.lens);
   const [{ width }, handleLayout] = useElementSize({ width: 358, height: 0 });
+  const windowHeight = useWindowDimensions().height;
   const [isEditingLens, setIsEditingLens] = useState(false);
 
   const disc = computePosition(body, observer, timeMs);
   const aim = computeAim(lens, disc, subjectView?.top ?? null);
-  const camera = createShotCamera(lens, aim, width);
-  const { startDeg, endDeg } = computeFramedAzimuths(lens, aim);
+  const camera = createShotCamera(lens, aim, width, maxHeight ?? DEFAULT_HEIGHT_FRACTION * windowHeight);
+  const { startDeg, endDeg } = computeVisibleAzimuths(camera, aim);
   const stepDeg = (endDeg - startDeg) / HORIZON_STEP_COUNT;
   const horizon = useTerrainQuery(
     useCallback(
@@ -75,6 +80,7 @@ export const ShotPreview = ({ body, timeMs, subjectView }: ShotPreviewProps): Re
         {!isDiscHidden && <ShotDisc {...skyProps} />}
         <ShotGround camera={camera} horizonProfile={horizonProfile} subjectView={subjectView} />
         {isDiscHidden && <ShotDisc {...skyProps} isHidden />}
+        <FrameMask camera={camera} />
       </View>
       <View className="absolute inset-x-2 top-2 items-start gap-1">
         {horizon.status !== 'ready' && (
@@ -92,7 +98,7 @@ export const ShotPreview = ({ body, timeMs, subjectView }: ShotPreviewProps): Re
         <View className="shrink-0">
           <Chip
             variant="floating"
-            icon="camera-iris"
+            icon={`crop-${lens.orientation}`}
             label={focalLength}
             accessibilityLabel={t('shot.lens.change', { focalLength })}
             onPress={() => setIsEditingLens(true)}

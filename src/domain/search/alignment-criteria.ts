@@ -57,7 +57,7 @@ export const DEFAULT_ALIGNMENT_CRITERIA: AlignmentCriteria = {
 export const isPhaseLimited = ({ target, phaseMin, phaseMax }: AlignmentCriteria): boolean =>
   target === 'moon' && (phaseMin > 0 || phaseMax < 1);
 
-/** A short walk sideways makes up this much: 80 m at a distance of 3 km. */
+/** A lateral move corrects this azimuth error: 80 m at a distance of 3 km. */
 const AIM_TOLERANCE_DEG = 1.5;
 const AIM_HALF_HEIGHT_DEG = 0.5;
 /** A tenth of the disc's diameter. */

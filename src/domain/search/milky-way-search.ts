@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
+import { computeGeocentricVectorKm } from '../astronomy/ephemeris';
 import { computeMilkyWayNight } from '../astronomy/milky-way-night';
 import { toGeometricAltitudeDeg } from '../astronomy/refraction';
 import { createSite } from '../astronomy/site';
 import type { Job } from '../jobs/job';
 import { normalizeDeg } from '../math/angles';
-import { MINUTE_MS } from '../time/durations';
+import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { addDaysToDate, getLocalNightRange } from '../time/local-day';
 import { getDurationMs, getMidpointMs, intersectRanges, sumDurationsMs } from '../time/time-range';
-import type { Observer, TimeRange } from '../types';
+import type { Body, Observer, TimeRange } from '../types';
 import { AZIMUTH_LIMITS_DEG, createNumberSchema, type NumberLimits } from './alignment-criteria';
 import { createRegionFilter } from './matching-ranges';
 
@@ -17,6 +18,8 @@ export const NIGHT_COUNT = 365;
 
 /** Neighboring nights share the ends of their altitude profiles, and a batch still fits in one slice. */
 const BATCH_NIGHT_COUNT = 5;
+
+const BODIES: Body[] = ['sun', 'moon', 'galacticCenter'];
 
 const bearingRangeSchema = z
   .object({
@@ -63,6 +66,19 @@ const createBearingFilter = (
   });
 };
 
+/**
+ * Caches the ephemeris segments that the altitude profiles of `range` read, and yields `progress` after each.
+ * Fitting a segment costs more than solving a batch, and the three bodies' segments end together.
+ */
+function* prepareEphemerides({ startMs, endMs }: TimeRange, progress: number): Job<void> {
+  for (const body of BODIES) {
+    for (const timeMs of [startMs - DAY_MS, endMs + DAY_MS]) {
+      computeGeocentricVectorKm(body, timeMs);
+      yield progress;
+    }
+  }
+}
+
 /** Returns the shooting nights among NIGHT_COUNT nights from the evening of `startDate`, in date order. */
 export function* searchMilkyWayNights(
   { minAltitudeDeg, bearingRange }: MilkyWayCriteria,
@@ -80,16 +96,17 @@ export function* searchMilkyWayNights(
       return { isoDate, range: getLocalNightRange(isoDate, timeZoneId) };
     });
     const batchRange = { startMs: batch[0]!.range.startMs, endMs: batch.at(-1)!.range.endMs };
+    yield* prepareEphemerides(batchRange, firstIndex / NIGHT_COUNT);
     const { moonFreeRanges } = computeMilkyWayNight(observer, batchRange, geometricAltitudeDeg);
 
     for (const { isoDate, range } of batch) {
+      yield firstIndex / NIGHT_COUNT;
       const windows = intersectRanges(moonFreeRanges, [range]).flatMap(findBearingRanges);
       const durationMs = sumDurationsMs(windows);
       if (durationMs < MINUTE_MS) continue;
       const longest = windows.reduce((a, b) => (getDurationMs(b) > getDurationMs(a) ? b : a));
       nights.push({ isoDate, windows, durationMs, bestTimeMs: getMidpointMs(longest) });
     }
-    yield (firstIndex + BATCH_NIGHT_COUNT) / NIGHT_COUNT;
   }
   return nights;
 }

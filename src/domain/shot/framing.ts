@@ -1,9 +1,9 @@
-import { normalizeSignedDeg, toRadians } from '../math/angles';
+import { normalizeSignedDeg, toDegrees, toRadians } from '../math/angles';
 import { clamp } from '../math/numbers';
-import { computeFocalLengthPx, createLevelBasis, type PinholeCamera } from '../sky/camera-projection';
+import { createLevelBasis, type PinholeCamera } from '../sky/camera-projection';
 import type { AzimuthRange } from '../terrain/horizon-profile';
 import type { HorizontalPosition } from '../types';
-import { computeFieldOfView, type Lens, SENSOR_SIZES } from './lens';
+import { computeFieldOfView, getSensorSize, type Lens } from './lens';
 
 /** Fractions of the field of view, measured from its center. */
 const MAX_DISC_OFFSET = 0.35;
@@ -30,19 +30,32 @@ export const computeAim = (
   };
 };
 
-export const createShotCamera = (lens: Lens, aim: HorizontalPosition, width: number): PinholeCamera => {
-  const { widthMm, heightMm } = SENSOR_SIZES[lens.sensorFormat];
+/** The lens's frame fills the image from top to bottom, and is centered between its sides. */
+export interface ShotCamera extends PinholeCamera {
+  frameWidth: number;
+}
+
+/** Fits the frame into an image that is `width` wide and at most `maxHeight` high. */
+export const createShotCamera = (
+  lens: Lens,
+  aim: HorizontalPosition,
+  width: number,
+  maxHeight: number,
+): ShotCamera => {
+  const { widthMm, heightMm } = getSensorSize(lens);
+  const pixelsPerMm = Math.min(width / widthMm, maxHeight / heightMm);
   return {
     ...createLevelBasis(aim),
-    focalLengthPx: computeFocalLengthPx(width, computeFieldOfView(lens).widthDeg),
+    focalLengthPx: lens.focalLengthMm * pixelsPerMm,
     width,
-    height: (width * heightMm) / widthMm,
+    height: heightMm * pixelsPerMm,
+    frameWidth: widthMm * pixelsPerMm,
   };
 };
 
-/** Returns azimuths that cover the frame from side to side. A tilted camera spans more of them. */
-export const computeFramedAzimuths = (lens: Lens, aim: HorizontalPosition): AzimuthRange => {
-  const { widthDeg } = computeFieldOfView(lens);
+/** Returns azimuths that cover the image from side to side. A tilted camera spans more of them. */
+export const computeVisibleAzimuths = (camera: PinholeCamera, aim: HorizontalPosition): AzimuthRange => {
+  const widthDeg = toDegrees(2 * Math.atan(camera.width / 2 / camera.focalLengthPx));
   const halfWidthDeg = Math.min(85, (0.6 * widthDeg) / Math.abs(Math.cos(toRadians(aim.altitudeDeg))));
   return { startDeg: aim.azimuthDeg - halfWidthDeg, endDeg: aim.azimuthDeg + halfWidthDeg };
 };

@@ -20,21 +20,21 @@ import {
 /** The skyline behind the subject may cover the disc's center by this much, which leaves its top in view. */
 const SKYLINE_TOLERANCE_DEG = 0.2;
 
-/** Returns where the ray first comes down to the camera's height. No nearer ground can hide the top. */
-const findLandingDistanceM = (terrain: Terrain, request: TrackRequest, ray: TrackRay): number | null => {
+/** Returns the distance at which the ray first descends to the camera's height. No nearer ground can hide the top. */
+const findIntersectionDistanceM = (terrain: Terrain, request: TrackRequest, ray: TrackRay): number | null => {
   const { subject, camera } = request;
   const topM = samplePointElevationM(terrain, subject) + subject.heightAboveGroundM;
   const slope = Math.tan(toRadians(ray.altitudeDeg));
   const diameterM = 2 * getRayRadiusM(request, ray);
   const spans = listRaySpans(subject.lat, TRACK_DISTANCE_LIMITS_M.max);
 
-  let landingDistanceM: number | null = null;
+  let intersectionDistanceM: number | null = null;
   walkRay(terrain, projectRay(subject, ray.azimuthDeg + 180, spans), (distanceM, elevationM) => {
-    if (landingDistanceM !== null || distanceM < TRACK_DISTANCE_LIMITS_M.min) return;
+    if (intersectionDistanceM !== null || distanceM < TRACK_DISTANCE_LIMITS_M.min) return;
     const rayElevationM = topM - slope * distanceM + (distanceM * distanceM) / diameterM;
-    if (rayElevationM <= elevationM + camera.heightAboveGroundM) landingDistanceM = distanceM;
+    if (rayElevationM <= elevationM + camera.heightAboveGroundM) intersectionDistanceM = distanceM;
   });
-  return landingDistanceM;
+  return intersectionDistanceM;
 };
 
 /** The first pass. It reads distant ground coarsely, and leaves out the times when terrain hides the body. */
@@ -47,7 +47,7 @@ export const createTrackEstimateQuery = (request: TrackRequest): TerrainQuery<Tr
       const estimates: TrackEstimate[] = [];
       for (const ray of yield* listTrackRays(request)) {
         const isVisible = traceHorizon(ray.azimuthDeg).altitudeDeg < ray.altitudeDeg + SKYLINE_TOLERANCE_DEG;
-        const distanceM = isVisible ? findLandingDistanceM(terrain, request, ray) : null;
+        const distanceM = isVisible ? findIntersectionDistanceM(terrain, request, ray) : null;
         if (distanceM !== null) estimates.push({ ...ray, distanceM });
         yield;
       }

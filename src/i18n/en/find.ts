@@ -10,6 +10,7 @@ export const find = {
     confirm: 'Discard',
   },
   here: 'Find sun or moon here',
+  addSubject: 'Add a subject',
   aim: 'Aim at the subject',
   assumedLevel: {
     title: 'Assuming level ground',
@@ -18,11 +19,12 @@ export const find = {
   query: {
     behindSubject: '%{body} behind your subject',
     toward: '%{body} in the %{direction}',
+    aboveSkyline: '%{body} over the %{direction} skyline',
     directions: 'north north-east east south-east south south-west west north-west',
     anywhere: '%{body} in any direction',
     fullMoon: 'Full moon',
     altitude: '%{min} to %{max} high',
-    phase: '%{min}–%{max}% lit',
+    withPhase: '%{region}, %{phaseMin}–%{phaseMax}% lit',
     years: { one: '1 year', other: '%{count} years' },
   },
   form: {
@@ -56,6 +58,7 @@ export const find = {
   results: {
     count: { one: '1 match', other: '%{count} matches' },
     filteredCount: '%{shown} of %{total} matches',
+    filter: 'Filter by light',
     order: { date: 'Earliest first', light: 'Best light first' },
     changeOrder: 'Sorted %{order}. Change the order',
     truncated: 'Stopped at 200 matches, on %{date}. Narrow the search or start it later to see the rest.',
@@ -100,7 +103,7 @@ export const find = {
     day: 'Night of %{date}, %{duration}',
     hours: '%{hours} h',
     none: 'no time',
-    legend: 'Moon-free hours, by the date of the evening',
+    legend: 'Moon-free hours, by evening. The best night is outlined.',
     best: 'Best nights',
     count: { one: '1 in the coming year', other: '%{count} in the coming year' },
     emptyTitle: 'No nights in the coming year',

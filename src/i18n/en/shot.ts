@@ -6,11 +6,12 @@ export const shot = {
   discHidden: { sun: 'Terrain hides the sun', moon: 'Terrain hides the moon' },
   minutesLater: '+%{minutes} min',
   lens: {
-    title: 'Lens and sensor',
+    title: 'Lens and framing',
     change: '%{focalLength}. Change the lens',
     millimeters: '%{value} mm',
     focalLength: 'Focal length',
     fieldOfView: 'Field of view %{width} × %{height}',
+    orientation: { landscape: 'Landscape', portrait: 'Portrait' },
     sensorTitle: 'Sensor',
     sensor: {
       fullFrame: 'Full frame',

@@ -7,6 +7,7 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { Hint } from '@/components/controls/Hint';
 import { Notice } from '@/components/controls/Notice';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '@/components/layout/list-style';
 import { ScreenScrollView } from '@/components/layout/Screen';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { MAX_SCHEDULED_COUNT } from '@/domain/reminders/plan-schedule';
@@ -15,7 +16,6 @@ import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { useRemindersStore } from '@/stores/reminders.store';
 
-import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from './list-style';
 import { ReminderCard } from './ReminderCard';
 
 interface ReminderListProps {

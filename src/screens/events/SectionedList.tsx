@@ -1,11 +1,9 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
-import { Divider } from '@/components/controls/Card';
-
-import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from './list-style';
+import { CardListItem } from '@/components/layout/CardListItem';
+import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '@/components/layout/list-style';
 
 export interface ListSection<Row> {
   title: string;
@@ -56,12 +54,9 @@ export const SectionedList = <Row,>({
           {item.title}
         </AppText>
       ) : (
-        <View
-          className={`overflow-hidden bg-surface ${item.isFirst ? 'rounded-t-card' : 'rounded-t-none'} ${item.isLast ? 'rounded-b-card' : 'rounded-b-none'}`}
-        >
-          {!item.isFirst && <Divider />}
+        <CardListItem isFirst={item.isFirst} isLast={item.isLast}>
           {renderRow(item.row)}
-        </View>
+        </CardListItem>
       )
     }
   />

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { addSubjectOnMap } from '@/actions/find';
+import { Chip } from '@/components/controls/Chip';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { Screen } from '@/components/layout/Screen';
-import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
+import { SegmentedScreen } from '@/components/layout/SegmentedScreen';
 import { usePinName } from '@/hooks/use-pin-name';
 import { t } from '@/i18n';
 import { updateFindState, useFindStore } from '@/stores/find.store';
+import { usePinStore } from '@/stores/pin.store';
 
 import { AlignmentSearch } from './alignments/AlignmentSearch';
 import { MilkyWaySearch } from './milky-way/MilkyWaySearch';
@@ -15,25 +16,33 @@ const MODES = ['alignments', 'milkyWay'] as const;
 
 export const FindScreen = (): ReactElement => {
   const mode = useFindStore((state) => state.mode);
-  const isWide = useIsWideLayout();
-  const modeControl = (
-    <View className={isWide ? 'w-1/2 pl-2' : 'px-4 pb-3'}>
-      <SegmentedControl
-        options={MODES.map((value) => ({ value, label: t(`find.mode.${value}`) }))}
-        value={mode}
-        onChange={(value) => updateFindState({ mode: value })}
-      />
-    </View>
-  );
+  const hasSubject = usePinStore((state) => state.secondary !== null);
   return (
-    <Screen
+    <SegmentedScreen
+      isFullWidth
       kind="tab"
       title={t('common.tabs.find')}
       subtitle={usePinName()}
-      headerAccessory={isWide && modeControl}
+      headerAccessory={
+        mode === 'alignments' &&
+        !hasSubject && (
+          <Chip
+            variant="floating"
+            icon="map-marker-plus-outline"
+            label={t('find.addSubject')}
+            onPress={addSubjectOnMap}
+          />
+        )
+      }
+      control={
+        <SegmentedControl
+          options={MODES.map((value) => ({ value, label: t(`find.mode.${value}`) }))}
+          value={mode}
+          onChange={(value) => updateFindState({ mode: value })}
+        />
+      }
     >
-      {!isWide && modeControl}
       {mode === 'alignments' ? <AlignmentSearch /> : <MilkyWaySearch />}
-    </Screen>
+    </SegmentedScreen>
   );
 };

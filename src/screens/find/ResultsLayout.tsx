@@ -2,12 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Divider } from '@/components/controls/Card';
+import { CardListItem } from '@/components/layout/CardListItem';
+import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '@/components/layout/list-style';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
-
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
-/** Results that arrive, or are sorted, must not scroll the list. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface ResultsLayoutProps<Item> {
   /** The query and its picture: above the list in portrait, and beside it in the wide layout. */
@@ -30,7 +27,7 @@ export const ResultsLayout = <Item,>({
     <View className="flex-1 flex-row">
       {isWide && (
         <View className="flex-1">
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 pb-6 pl-4">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 pb-6 pl-4">
             {overview}
           </ScrollView>
         </View>
@@ -40,20 +37,17 @@ export const ResultsLayout = <Item,>({
           data={items}
           keyExtractor={getKey}
           renderItem={({ item, index }) => (
-            <View
-              className={`overflow-hidden bg-surface ${index === 0 ? 'rounded-t-card' : ''} ${index === items.length - 1 ? 'rounded-b-card' : ''}`}
-            >
-              {index > 0 && <Divider />}
+            <CardListItem isFirst={index === 0} isLast={index === items.length - 1}>
               {renderRow(item)}
-            </View>
+            </CardListItem>
           )}
           ListHeaderComponent={
             <>
-              {!isWide && <View className="gap-3 pb-1">{overview}</View>}
+              {!isWide && <View className="gap-2">{overview}</View>}
               {listHeader}
             </>
           }
-          contentContainerStyle={CONTENT_STYLE}
+          contentContainerStyle={LIST_CONTENT_STYLE}
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
         />

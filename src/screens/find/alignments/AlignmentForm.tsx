@@ -6,7 +6,7 @@ import { Chip } from '@/components/controls/Chip';
 import { DiscBodyControl } from '@/components/controls/DiscBodyControl';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import type { TextFieldProps } from '@/components/forms/TextField';
-import { PHASE_PRESETS } from '@/domain/search/alignment-criteria';
+import { type AlignmentCriteria, PHASE_PRESETS } from '@/domain/search/alignment-criteria';
 import { findDateRangeError, resolvePeriod } from '@/domain/search/search-period';
 import { useNorthOffsetDeg } from '@/hooks/use-declination';
 import { t } from '@/i18n';
@@ -29,16 +29,14 @@ const PRIORITIES = ['azimuth', 'altitude'] as const;
 const PRESET_NAMES = Object.keys(PHASE_PRESETS) as (keyof typeof PHASE_PRESETS)[];
 
 interface AlignmentFormProps {
+  savedCriteria: AlignmentCriteria;
   onClose: () => void;
 }
 
-export const AlignmentForm = ({ onClose }: AlignmentFormProps): ReactElement => {
+export const AlignmentForm = ({ savedCriteria, onClose }: AlignmentFormProps): ReactElement => {
   const northOffsetDeg = useNorthOffsetDeg();
   const refraction = useSettingsStore((state) => state.refraction);
-  const savedDraft = toDraft(
-    useFindStore((state) => state.criteria),
-    northOffsetDeg,
-  );
+  const savedDraft = toDraft(savedCriteria, northOffsetDeg);
   const savedPeriod = useFindStore((state) => state.period);
   const [draft, setDraft] = useState(savedDraft);
   const [period, setPeriod] = useState(savedPeriod);

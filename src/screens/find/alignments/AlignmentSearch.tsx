@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { aimSearch, showResultOnMap } from '@/actions/find';
 import { ActionButton } from '@/components/controls/ActionButton';
@@ -23,16 +22,17 @@ import { MatchRow } from './MatchRow';
 import { NoMatches } from './NoMatches';
 import { SearchStatus } from './SearchStatus';
 import { useAlignmentSearch } from './use-alignment-search';
+import { useSearchCriteria } from './use-search-criteria';
 
 const getMatchKey = ({ timeMs }: AlignmentMatch): string => String(timeMs);
 
 export const AlignmentSearch = (): ReactElement => {
   const formatter = useFormatter();
-  const criteria = useFindStore((state) => state.criteria);
+  const { criteria, followsSkyline } = useSearchCriteria();
   const period = useFindStore((state) => state.period);
   const order = useFindStore((state) => state.order);
   const subjectView = useSubjectView();
-  const search = useAlignmentSearch();
+  const search = useAlignmentSearch(criteria);
   const [isEditing, setIsEditing] = useState(false);
   const [lights, setLights] = useState<LightCondition[]>([]);
   const [previewedTimeMs, setPreviewedTimeMs] = useState<number | null>(null);
@@ -57,7 +57,7 @@ export const AlignmentSearch = (): ReactElement => {
   const overview = (
     <>
       <QueryCard
-        title={describeTarget(criteria, isAimed)}
+        title={describeTarget(criteria, { isAimedAtSubject: isAimed, followsSkyline })}
         detail={describeLimits(criteria, period, formatter)}
         onEdit={() => setIsEditing(true)}
       />
@@ -79,8 +79,8 @@ export const AlignmentSearch = (): ReactElement => {
   );
 
   const listHeader = (
-    <View className="pb-1">
-      <SearchStatus search={search} />
+    <>
+      <SearchStatus criteria={criteria} search={search} />
       {hasMatches && (
         <MatchFilters
           shownCount={matches.length}
@@ -89,7 +89,9 @@ export const AlignmentSearch = (): ReactElement => {
           onChangeLights={setLights}
         />
       )}
-      {!hasMatches && search.status === 'done' && <NoMatches onEdit={() => setIsEditing(true)} />}
+      {!hasMatches && search.status === 'done' && (
+        <NoMatches criteria={criteria} onEdit={() => setIsEditing(true)} />
+      )}
       {hasMatches && matches.length === 0 && (
         <EmptyState
           illustration={<Icon name="theme-light-dark" size={48} />}
@@ -99,7 +101,7 @@ export const AlignmentSearch = (): ReactElement => {
           <ActionButton label={t('find.results.showAll')} onPress={() => setLights([])} />
         </EmptyState>
       )}
-    </View>
+    </>
   );
 
   return (
@@ -113,11 +115,12 @@ export const AlignmentSearch = (): ReactElement => {
           <MatchRow
             match={match}
             isHidden={search.skyline?.hiddenTimesMs.has(match.timeMs) ?? false}
+            isPreviewed={match === matches[previewedIndex]}
             onPress={openMatch}
           />
         )}
       />
-      {isEditing && <AlignmentForm onClose={() => setIsEditing(false)} />}
+      {isEditing && <AlignmentForm savedCriteria={criteria} onClose={() => setIsEditing(false)} />}
     </>
   );
 };

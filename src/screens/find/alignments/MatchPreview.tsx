@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { showWhereToStandAt } from '@/actions/find';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { IconButton } from '@/components/controls/IconButton';
 import { ShotPreview } from '@/components/shot-preview/ShotPreview';
 import type { AlignmentMatch } from '@/domain/search/alignment-match';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import type { SubjectView } from '@/hooks/use-subject-view';
 import { t } from '@/i18n';
+
+const MIN_HEIGHT = 170;
+/** Above the list, as a fraction of the window's height. It leaves room for five rows on a phone. */
+const STACKED_HEIGHT_FRACTION = 0.24;
+/** Beside the list, the header, the query and the action take this much of the window's height. */
+const RESERVED_HEIGHT = 220;
 
 interface MatchPreviewProps {
   matches: AlignmentMatch[];
@@ -23,6 +30,8 @@ export const MatchPreview = ({
   subjectView,
   onSelect,
 }: MatchPreviewProps): ReactElement | null => {
+  const { height } = useWindowDimensions();
+  const availableHeight = useIsWideLayout() ? height - RESERVED_HEIGHT : STACKED_HEIGHT_FRACTION * height;
   const match = matches[index];
   if (!match) return null;
   const previous = matches[index - 1];
@@ -30,7 +39,12 @@ export const MatchPreview = ({
   return (
     <>
       <View>
-        <ShotPreview body={match.body} timeMs={match.timeMs} subjectView={subjectView} />
+        <ShotPreview
+          body={match.body}
+          timeMs={match.timeMs}
+          subjectView={subjectView}
+          maxHeight={Math.max(MIN_HEIGHT, availableHeight)}
+        />
         <View pointerEvents="box-none" className="absolute inset-x-1.5 inset-y-0 flex-row items-center">
           {previous && (
             <IconButton

@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { Icon } from '@/components/controls/Icon';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { isPhaseLimited, PHASE_PRESETS, TOLERANCE_LIMITS_DEG } from '@/domain/search/alignment-criteria';
+import {
+  type AlignmentCriteria,
+  isPhaseLimited,
+  PHASE_PRESETS,
+  TOLERANCE_LIMITS_DEG,
+} from '@/domain/search/alignment-criteria';
 import { MAX_SEARCH_YEAR_COUNT } from '@/domain/search/search-period';
 import { t } from '@/i18n';
 import { updateFindState, useFindStore } from '@/stores/find.store';
@@ -13,12 +18,12 @@ import { formatTolerance } from './describe-query';
 const WIDENING_FACTOR = 3;
 
 interface NoMatchesProps {
+  criteria: AlignmentCriteria;
   onEdit: () => void;
 }
 
 /** Offers each way in which the search can still be widened. */
-export const NoMatches = ({ onEdit }: NoMatchesProps): ReactElement => {
-  const criteria = useFindStore((state) => state.criteria);
+export const NoMatches = ({ criteria, onEdit }: NoMatchesProps): ReactElement => {
   const period = useFindStore((state) => state.period);
   const azTol = Math.min(TOLERANCE_LIMITS_DEG.max, criteria.azTol * WIDENING_FACTOR);
   // The sun repeats its path every year, so more years do not help it.

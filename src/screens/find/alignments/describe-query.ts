@@ -17,33 +17,46 @@ const DIRECTIONS = t('find.query.directions').split(' ');
 
 export const formatTolerance = (toleranceDeg: number): string => `${toNumberText(toleranceDeg)}°`;
 
-export const describeTarget = (criteria: AlignmentCriteria, isAimedAtSubject: boolean): string => {
-  const isFullMoon = criteria.target === 'moon' && criteria.phaseMin >= PHASE_PRESETS.full.phaseMin;
-  const body = t(isFullMoon ? 'find.query.fullMoon' : `astronomy.body.${criteria.target}`);
-  if (criteria.azTol === TOLERANCE_LIMITS_DEG.max) return t('find.query.anywhere', { body });
-  if (isAimedAtSubject) return t('find.query.behindSubject', { body });
-  return t('find.query.toward', {
-    body,
-    direction: DIRECTIONS[Math.round(criteria.azimuth / 45) % DIRECTIONS.length]!,
-  });
+/** "5°" or "12.4°". */
+const formatAltitudeLimit = (altitudeDeg: number): string =>
+  formatAngle(altitudeDeg, Number.isInteger(altitudeDeg) ? 0 : 1);
+
+interface TargetContext {
+  isAimedAtSubject: boolean;
+  followsSkyline: boolean;
+}
+
+const describeRegion = (
+  body: string,
+  { azimuth, azTol }: AlignmentCriteria,
+  context: TargetContext,
+): string => {
+  const direction = DIRECTIONS[Math.round(azimuth / 45) % DIRECTIONS.length]!;
+  if (azTol === TOLERANCE_LIMITS_DEG.max) return t('find.query.anywhere', { body });
+  if (context.followsSkyline) return t('find.query.aboveSkyline', { body, direction });
+  if (context.isAimedAtSubject) return t('find.query.behindSubject', { body });
+  return t('find.query.toward', { body, direction });
 };
 
-/** Returns two lines: the part of the sky, then the phase and the dates. */
+/** "Full moon in the east" or "Moon in the east, 40–60% lit". */
+export const describeTarget = (criteria: AlignmentCriteria, context: TargetContext): string => {
+  const { target, phaseMin, phaseMax } = criteria;
+  if (target === 'moon' && phaseMin === PHASE_PRESETS.full.phaseMin && phaseMax === 1)
+    return describeRegion(t('find.query.fullMoon'), criteria, context);
+  const region = describeRegion(t(`astronomy.body.${target}`), criteria, context);
+  return isPhaseLimited(criteria) ? t('find.query.withPhase', { region, ...toPhaseDraft(criteria) }) : region;
+};
+
+/** "90.0° ± 3° · 0° to 5° high · 2 years". */
 export const describeLimits = (
-  criteria: AlignmentCriteria,
+  { azimuth, azTol, altMin, altMax }: AlignmentCriteria,
   period: SearchPeriod,
   { formatAzimuth }: Formatter,
-): string => {
-  const { phaseMin, phaseMax } = toPhaseDraft(criteria);
-  const region = [
-    `${formatAzimuth(criteria.azimuth)} ± ${formatTolerance(criteria.azTol)}`,
-    t('find.query.altitude', { min: formatAngle(criteria.altMin), max: formatAngle(criteria.altMax) }),
-  ];
-  const timing = [
-    ...(isPhaseLimited(criteria) ? [t('find.query.phase', { min: phaseMin, max: phaseMax })] : []),
+): string =>
+  [
+    `${formatAzimuth(azimuth)} ± ${formatTolerance(azTol)}`,
+    t('find.query.altitude', { min: formatAltitudeLimit(altMin), max: formatAltitudeLimit(altMax) }),
     'yearCount' in period
       ? t('find.query.years', { count: period.yearCount })
       : `${formatIsoDate(period.startDate)} – ${formatIsoDate(period.endDate)}`,
-  ];
-  return `${region.join(' · ')}\n${timing.join(' · ')}`;
-};
+  ].join(' · ');

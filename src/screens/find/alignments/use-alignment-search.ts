@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 
+import type { AlignmentCriteria } from '@/domain/search/alignment-criteria';
 import { type AlignmentMatch, createMatch } from '@/domain/search/alignment-match';
 import { searchAlignments } from '@/domain/search/alignment-search';
 import { createMatchSkylineQuery, type MatchSkyline } from '@/domain/search/match-skyline';
@@ -24,11 +25,10 @@ export interface AlignmentSearchResult {
   restart: () => void;
 }
 
-/** Searches from the pin with the stored query, and again whenever either changes. */
-export const useAlignmentSearch = (): AlignmentSearchResult => {
+/** Searches from the pin over the stored period, and again whenever an input changes. */
+export const useAlignmentSearch = (criteria: AlignmentCriteria): AlignmentSearchResult => {
   const observer = useObserver();
   const timeZoneId = usePinStore((state) => state.timeZoneId);
-  const criteria = useFindStore((state) => state.criteria);
   const period = useFindStore((state) => state.period);
   const todayDate = useTodayDate();
 

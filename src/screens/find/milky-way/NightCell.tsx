@@ -63,6 +63,9 @@ export const NightCell = ({
           }}
         />
       )}
+      {night?.durationMs === maxDurationMs && (
+        <View className="absolute inset-0 rounded-control border-2 border-accent" />
+      )}
       <AppText variant="label" color={night ? 'primary' : 'secondary'} maxFontSizeMultiplier={1.2}>
         {new Date(isoDate).getUTCDate()}
       </AppText>

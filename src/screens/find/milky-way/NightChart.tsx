@@ -29,12 +29,8 @@ interface NightChartProps {
 export const NightChart = ({ night }: NightChartProps): ReactElement => {
   const palette = usePalette();
   const observer = useObserver();
-  const midnightMs = getMidpointMs(
-    getLocalNightRange(
-      night.isoDate,
-      usePinStore((state) => state.timeZoneId),
-    ),
-  );
+  const timeZoneId = usePinStore((state) => state.timeZoneId);
+  const midnightMs = getMidpointMs(getLocalNightRange(night.isoDate, timeZoneId));
   const span = { startMs: midnightMs - HALF_SPAN_MS, endMs: midnightMs + HALF_SPAN_MS };
   const path = computePath('galacticCenter', observer, span, POINT_COUNT);
   const peakDeg = Math.max(MIN_PEAK_DEG, ...path.map(({ altitudeDeg }) => altitudeDeg));

@@ -9,7 +9,7 @@ import { useFindStore } from '@/stores/find.store';
 
 export const SubjectActions = (): ReactElement | null => {
   const subjectView = useSubjectView();
-  const target = useFindStore((state) => state.criteria.target);
+  const target = useFindStore((state) => state.criteria?.target ?? 'moon');
   if (!subjectView) return null;
   const { top, terrainStatus } = subjectView;
   return (
