@@ -1,3 +1,4 @@
+import type { Subscription } from '@/domain/forecast/protocol';
 import { BillingError } from '@/services/billing.service';
 import type { Services } from '@/services/services';
 import { useSubscriptionStore } from '@/stores/subscription.store';
@@ -6,13 +7,23 @@ type BillingServices = Pick<Services, 'billing'>;
 
 const { setState } = useSubscriptionStore;
 
+/** Increments with each refresh and each completed purchase or restore, which supersede earlier refreshes. */
+let statusVersion = 0;
+
+const storeStatus = (subscription: Subscription): void => {
+  statusVersion++;
+  setState({ subscription });
+};
+
 /** A failure keeps the last known status. */
 export const refreshSubscription = async ({ billing }: BillingServices): Promise<void> => {
+  const requestVersion = ++statusVersion;
   setState({ hasStatusFailed: false });
   try {
-    setState({ subscription: await billing.getStatus() });
+    const subscription = await billing.getStatus();
+    if (requestVersion === statusVersion) setState({ subscription });
   } catch {
-    setState({ hasStatusFailed: true });
+    if (requestVersion === statusVersion) setState({ hasStatusFailed: true });
   }
 };
 
@@ -22,7 +33,8 @@ export const purchaseSubscription = async (
 ): Promise<void> => {
   setState({ pendingAction: 'purchase', notice: null });
   try {
-    setState({ subscription: await billing.purchase(productId), pendingAction: null });
+    storeStatus(await billing.purchase(productId));
+    setState({ pendingAction: null });
   } catch (error) {
     setState({ notice: error instanceof BillingError ? error.code : 'failed', pendingAction: null });
   }
@@ -32,7 +44,8 @@ export const restoreSubscription = async ({ billing }: BillingServices): Promise
   setState({ pendingAction: 'restore', notice: null });
   try {
     const subscription = await billing.restore();
-    setState({ subscription, notice: subscription.active ? null : 'nothingToRestore', pendingAction: null });
+    storeStatus(subscription);
+    setState({ notice: subscription.active ? null : 'nothingToRestore', pendingAction: null });
   } catch {
     setState({ notice: 'restoreFailed', pendingAction: null });
   }

@@ -2,6 +2,7 @@ export const forecast = {
   title: 'Forecast',
   subtitle: 'Sunrise and sunset colour · %{place}',
   kind: { sunrise: 'Sunrise', sunset: 'Sunset' },
+  shortKind: { sunrise: 'Rise', sunset: 'Set' },
   sample: 'Sample data',
   age: 'Cloud forecast made %{age} ago.',
   disclaimer: 'The score is an estimate from forecast cloud. It has not been checked against real skies.',

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -12,21 +11,21 @@ import type { Coordinates } from '@/domain/types';
 import { toSvgPath } from '@/helpers/svg-path';
 import { usePalette } from '@/hooks/use-palette';
 
-const WORLD_SIZE = 1000;
-const MIN_EDGE_LENGTH = 1.2;
+const WORLD_SIZE_PX = 1000;
+const MIN_EDGE_LENGTH_PX = 1.2;
 
-const project = (coordinates: Coordinates): ScreenPoint => {
+const projectCoordinates = (coordinates: Coordinates): ScreenPoint => {
   const { x, y } = toMercator(coordinates);
-  return { x: x * WORLD_SIZE, y: y * WORLD_SIZE };
+  return { x: x * WORLD_SIZE_PX, y: y * WORLD_SIZE_PX };
 };
 
 /** Drops each vertex that is less than a pixel from the last one kept, and the islets that this leaves empty. */
 const getRingPath = (ring: PlanarPoint[]): string => {
   const points: ScreenPoint[] = [];
   for (const [lon, lat] of ring) {
-    const point = project({ lat, lon });
+    const point = projectCoordinates({ lat, lon });
     const previous = points.at(-1);
-    if (!previous || Math.hypot(point.x - previous.x, point.y - previous.y) >= MIN_EDGE_LENGTH)
+    if (!previous || Math.hypot(point.x - previous.x, point.y - previous.y) >= MIN_EDGE_LENGTH_PX)
       points.push(point);
   }
   return points.length > 2 ? `${toSvgPath(points)}Z` : '';
@@ -42,8 +41,8 @@ export const CoverageMap = ({ regionId, pin }: CoverageMapProps): ReactElement =
   const palette = usePalette();
   const landPath = useMemo(() => getLandRings(regionId, 'covered').map(getRingPath).join(''), [regionId]);
   const [west, south, east, north] = FORECAST_REGION_BOUNDS[regionId];
-  const topLeft = project({ lat: north, lon: west });
-  const bottomRight = project({ lat: south, lon: east });
+  const topLeft = projectCoordinates({ lat: north, lon: west });
+  const bottomRight = projectCoordinates({ lat: south, lon: east });
   return (
     <View aria-hidden className="h-24 flex-1">
       <Svg
@@ -60,8 +59,8 @@ export const CoverageMap = ({ regionId, pin }: CoverageMapProps): ReactElement =
         />
         {pin && (
           <Circle
-            cx={project(pin).x}
-            cy={project(pin).y}
+            cx={projectCoordinates(pin).x}
+            cy={projectCoordinates(pin).y}
             r={6}
             fill={palette.primaryPin}
             stroke={palette.primary}

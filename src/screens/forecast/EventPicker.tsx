@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
-import { Icon } from '@/components/controls/Icon';
 import type { ScoredEvent } from '@/domain/forecast/protocol';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
@@ -42,11 +41,9 @@ export const EventPicker = ({ events, selectedEvent, onSelect }: EventPickerProp
             >
               {date.split(' ')[0]}
             </AppText>
-            <Icon
-              name={event.kind === 'sunrise' ? 'weather-sunset-up' : 'weather-sunset-down'}
-              size={18}
-              color={event.kind}
-            />
+            <AppText variant="caption" color={event.kind} maxFontSizeMultiplier={1.2}>
+              {t(`forecast.shortKind.${event.kind}`)}
+            </AppText>
             <ScoreRing score={event.color?.score ?? null} size={36} />
           </Pressable>
         );

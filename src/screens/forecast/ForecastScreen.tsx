@@ -23,18 +23,18 @@ const ForecastContent = (): ReactElement => {
     Boolean(subscription?.expiresAt && Date.parse(subscription.expiresAt) <= state.nowMs),
   );
 
-  const refresh = useCallback(() => void refreshSubscription(services), [services]);
-  useVisibleEffect(refresh);
+  const refreshStatus = useCallback(() => void refreshSubscription(services), [services]);
+  useVisibleEffect(refreshStatus);
   useEffect(() => {
-    if (isOnline) refresh();
-  }, [refresh, isOnline, hasExpired]);
+    if (isOnline) refreshStatus();
+  }, [refreshStatus, isOnline, hasExpired]);
 
   if (subscription) return subscription.active ? <SubscriberForecast /> : <Paywall />;
   // A subscriber whose status cannot be read is not asked to pay.
   const failureState = isOnline ? 'failed' : 'offline';
   return (
     <ScreenScrollView>
-      <ForecastNotice state={hasStatusFailed ? failureState : 'loading'} onRetry={refresh} />
+      <ForecastNotice state={hasStatusFailed ? failureState : 'loading'} onRetry={refreshStatus} />
     </ScreenScrollView>
   );
 };

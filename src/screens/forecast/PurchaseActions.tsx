@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openAccount } from '@/actions/session';
 import { purchaseSubscription, restoreSubscription } from '@/actions/subscription';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
@@ -42,11 +42,7 @@ export const PurchaseActions = (): ReactElement => {
         />
       )}
       {!offer && !isSignedIn && services.server ? (
-        <ActionButton
-          variant="secondary"
-          label={t('forecast.paywall.signIn')}
-          onPress={() => router.push('/account')}
-        />
+        <ActionButton variant="secondary" label={t('forecast.paywall.signIn')} onPress={openAccount} />
       ) : (
         <ActionButton
           variant="secondary"

@@ -18,20 +18,23 @@ import { ScoreRing } from './ScoreRing';
 
 const RATINGS = ['poor', 'fair', 'good', 'great'] as const;
 
-/** Each factor reads as "some" from `someFrom` percent, and as "heavy" from `heavyFrom`. */
 const FACTORS = [
-  { name: 'upperCloud', icon: 'weather-partly-cloudy', someFrom: 15, heavyFrom: 85 },
-  { name: 'lowCloud', icon: 'weather-fog', someFrom: 15, heavyFrom: 60 },
-  { name: 'blockedLight', icon: 'weather-sunset', someFrom: 25, heavyFrom: 60 },
-] as const satisfies { name: string; icon: IconName; someFrom: number; heavyFrom: number }[];
+  { name: 'upperCloud', icon: 'weather-partly-cloudy', someFromPercent: 15, heavyFromPercent: 85 },
+  { name: 'lowCloud', icon: 'weather-fog', someFromPercent: 15, heavyFromPercent: 60 },
+  { name: 'blockedLight', icon: 'weather-sunset', someFromPercent: 25, heavyFromPercent: 60 },
+] as const satisfies { name: string; icon: IconName; someFromPercent: number; heavyFromPercent: number }[];
 
 const getLevel = (
   percent: number,
-  { someFrom, heavyFrom }: (typeof FACTORS)[number],
+  { someFromPercent, heavyFromPercent }: (typeof FACTORS)[number],
 ): 'none' | 'some' | 'heavy' => {
-  if (percent >= heavyFrom) return 'heavy';
-  return percent >= someFrom ? 'some' : 'none';
+  if (percent >= heavyFromPercent) return 'heavy';
+  return percent >= someFromPercent ? 'some' : 'none';
 };
+
+/** Each rating covers an equal part of the scores from 0 to 100. */
+const getRating = (score: number): (typeof RATINGS)[number] =>
+  RATINGS[Math.min(RATINGS.length - 1, Math.floor((score / 100) * RATINGS.length))]!;
 
 interface ScoreCardProps {
   event: ScoredEvent;
@@ -52,11 +55,7 @@ export const ScoreCard = ({ event }: ScoreCardProps): ReactElement => {
     <ListCard>
       <ListRow
         leading={<ScoreRing score={color?.score ?? null} size={56} />}
-        title={t(
-          color
-            ? `forecast.rating.${RATINGS[Math.min(3, Math.floor(color.score / 25))]!}`
-            : 'forecast.noRating',
-        )}
+        title={t(color ? `forecast.rating.${getRating(color.score)}` : 'forecast.noRating')}
         detail={`${t(`forecast.kind.${kind}`)} · ${formatShortDate(timeMs)} · ${formatTime(timeMs)}`}
         hasChevron
         onPress={showOnMap}

@@ -8,9 +8,7 @@ import type { PinForecast } from '@/domain/forecast/protocol';
 import type { SunEventKey } from '@/domain/forecast/sun-events';
 import { formatDuration } from '@/helpers/format-time';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
-import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { useServices } from '@/hooks/use-services';
-import { useVisibleEffect } from '@/hooks/use-visible-effect';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
@@ -52,8 +50,6 @@ export const SubscriberForecast = (): ReactElement => {
       [services, pin, regionId],
     ),
   );
-  const reloadLatest = useLatestCallback(reload);
-  useVisibleEffect(useCallback(() => void reloadLatest(), [reloadLatest]));
 
   const forecast = value?.status === 'ready' ? value : null;
   const event =
