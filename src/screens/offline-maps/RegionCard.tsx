@@ -19,6 +19,8 @@ import { useConnectivityStore } from '@/stores/connectivity.store';
 import { useOfflineRegionsStore } from '@/stores/offline-regions.store';
 import type { ColorToken } from '@/theme/palette';
 
+import { STYLE_MAP_TYPES } from './style-map-types';
+
 const STATUS_COLORS: Record<OfflineRegion['status'], ColorToken> = {
   queued: 'secondary',
   downloading: 'warning',
@@ -46,7 +48,7 @@ export const RegionCard = ({ region }: RegionCardProps): ReactElement => {
       <ListRow
         leading={
           <View className="overflow-hidden rounded-control">
-            <MapThumbnail mapType={styleType === 'street' ? 'standard' : 'cycleTopo'} size={48} />
+            <MapThumbnail mapType={STYLE_MAP_TYPES[styleType]} size={48} />
           </View>
         }
         title={name}

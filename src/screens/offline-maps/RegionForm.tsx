@@ -5,12 +5,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { goBack } from '@/actions/navigation';
 import { addOfflineRegion } from '@/actions/offline-regions';
+import { toLocationName } from '@/actions/save-pin';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextField } from '@/components/forms/TextField';
 import { isMapTypeAvailable } from '@/domain/map-types';
-import { computeFrameBounds } from '@/domain/offline/frame-bounds';
 import {
   DETAIL_MAX_ZOOMS,
   type DetailLevel,
@@ -20,31 +20,17 @@ import {
   type OfflineStyleType,
   type RegionExtent,
 } from '@/domain/offline/offline-region';
-import type { BoundingBox } from '@/domain/types';
+import { computeViewportBounds } from '@/domain/offline/viewport-bounds';
+import { countCodePoints } from '@/domain/text/code-points';
 import { formatBytes } from '@/helpers/format-number';
 import { usePinName } from '@/hooks/use-pin-name';
 import { useServices } from '@/hooks/use-services';
 import { type MessageKey, t } from '@/i18n';
-import type { CameraState, CameraStore } from '@/stores/camera.store';
+import type { CameraStore } from '@/stores/camera.store';
 import { useOfflineRegionsStore } from '@/stores/offline-regions.store';
-
-export const FRAME_MARGIN = 4;
 
 const STYLE_TYPES: OfflineStyleType[] = ['street', 'cycleTopo'];
 const DETAIL_LEVELS: DetailLevel[] = ['overview', 'standard', 'detailed'];
-
-/** `height` is passed separately, because the keyboard shrinks the map and must not shrink the region. */
-const getFramedBounds = ({ camera, viewport }: CameraState, height: number): BoundingBox =>
-  computeFrameBounds(
-    camera,
-    { ...viewport, height },
-    {
-      x: FRAME_MARGIN,
-      y: FRAME_MARGIN,
-      width: viewport.width - 2 * FRAME_MARGIN,
-      height: height - 2 * FRAME_MARGIN,
-    },
-  );
 
 const findProblemKey = (extent: RegionExtent, regions: RegionExtent[]): MessageKey | null => {
   const [, south, , north] = extent.bbox;
@@ -63,13 +49,16 @@ interface RegionFormProps {
 export const RegionForm = ({ cameraStore, styleType, onStyleTypeChange }: RegionFormProps): ReactElement => {
   const services = useServices();
   const regions = useOfflineRegionsStore((state) => state.regions);
-  const [name, setName] = useState(usePinName());
+  const [name, setName] = useState(toLocationName(usePinName()));
   const [detailLevel, setDetailLevel] = useState<DetailLevel>('standard');
   const [heightBeforeTyping, setHeightBeforeTyping] = useState<number | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  // The keyboard shrinks the map, and must not shrink the region.
   const bbox = useStore(
     cameraStore,
-    useShallow((state) => getFramedBounds(state, heightBeforeTyping ?? state.viewport.height)),
+    useShallow(({ camera, viewport }) =>
+      computeViewportBounds(camera, { ...viewport, height: heightBeforeTyping ?? viewport.height }),
+    ),
   );
 
   const extent: RegionExtent = { bbox, minZoom: 0, maxZoom: DETAIL_MAX_ZOOMS[detailLevel], styleType };
@@ -77,9 +66,9 @@ export const RegionForm = ({ cameraStore, styleType, onStyleTypeChange }: Region
     services.map.styleUrls && services.offlinePacks
       ? findProblemKey(extent, regions)
       : 'offline.editor.noToken';
-  const isNameValid = name.trim().length > 0 && [...name.trim()].length <= MAX_REGION_NAME_LENGTH;
+  const isNameValid = name.trim().length > 0 && countCodePoints(name.trim()) <= MAX_REGION_NAME_LENGTH;
 
-  const download = async (): Promise<void> => {
+  const startDownload = async (): Promise<void> => {
     setIsSaving(true);
     if (await addOfflineRegion(services, name.trim(), extent)) goBack();
     else setIsSaving(false);
@@ -94,7 +83,7 @@ export const RegionForm = ({ cameraStore, styleType, onStyleTypeChange }: Region
         onFocus={() => setHeightBeforeTyping(cameraStore.getState().viewport.height)}
         onBlur={() => setHeightBeforeTyping(null)}
         error={isNameValid ? null : t('offline.editor.nameError', { max: MAX_REGION_NAME_LENGTH })}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <SegmentedControl
         options={STYLE_TYPES.map((value) => ({ value, label: t(`offline.style.${value}`) }))}
@@ -119,7 +108,7 @@ export const RegionForm = ({ cameraStore, styleType, onStyleTypeChange }: Region
         label={t('offline.editor.download', { size: formatBytes(estimateRegionBytes(extent)) })}
         isDisabled={problemKey !== null || !isNameValid}
         isBusy={isSaving}
-        onPress={() => void download()}
+        onPress={() => void startDownload()}
       />
     </View>
   );

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/controls/ListRow';
 import { Section } from '@/components/controls/Section';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/stores/settings.store';
 
@@ -17,6 +18,7 @@ import { NightVisionSettings } from './NightVisionSettings';
 import { TimelineBandSettings } from './TimelineBandSettings';
 
 export const SettingsScreen = (): ReactElement => {
+  const { offlinePacks } = useServices();
   const units = useSettingsStore((state) => state.units);
   return (
     <Screen kind="pushed" title={t('settings.title')}>
@@ -37,6 +39,14 @@ export const SettingsScreen = (): ReactElement => {
         <TimelineBandSettings />
         <KeyboardShortcutSettings />
         <ListCard>
+          {offlinePacks && (
+            <ListRow
+              leading={<Icon name="download-outline" />}
+              title={t('offline.title')}
+              hasChevron
+              onPress={() => router.push('/offline-maps')}
+            />
+          )}
           <ListRow
             leading={<Icon name="information-outline" />}
             title={t('about.title')}
