@@ -79,8 +79,9 @@ export const deleteAccount = async (services: AccountServices): Promise<void> =>
     useAccountStore.setState({ token: null });
     await services.accountRepository.releaseAccount(account.id);
     await loadSession(services);
-    await services.secretStorage.deleteSecret(getTokenKey(account.id));
     showToast({ kind: 'success', title: t('account.delete.done') });
+    // The token is already revoked, so a failure to delete it is harmless.
+    await Promise.allSettled([services.secretStorage.deleteSecret(getTokenKey(account.id))]);
   } catch (error) {
     // A refused token has its own message.
     if (isUnauthorizedError(error)) return;

@@ -41,7 +41,7 @@ export const commitLocationWrite = async (write: LocationWrite): Promise<Locatio
 };
 
 /** Resolves to the first changed row, or to null after reporting a failure. */
-const commitOrReport = async (write: LocationWrite): Promise<Location | null> => {
+export const commitOrReport = async (write: LocationWrite): Promise<Location | null> => {
   try {
     return (await commitLocationWrite(write))[0] ?? null;
   } catch {
@@ -89,14 +89,14 @@ export const updateLocation = (
 
 /** Deletes softly and offers undo. Resolves to whether the location was deleted. */
 export const deleteLocation = async (services: WriteServices, location: Location): Promise<boolean> => {
-  const deletingOwner = getOwner();
+  const ownerAtDeletion = getOwner();
   const deleted = await commitOrReport((owner) =>
     services.locationRepository.markLocationDeleted(owner, location.id, new Date().toISOString()),
   );
   if (!deleted) return false;
 
   const restoreLocation = (): void => {
-    if (deletingOwner !== getOwner()) return;
+    if (ownerAtDeletion !== getOwner()) return;
     void updateLocation(services, deleted, { ...deleted, isHome: location.isHome && !getHomeLocation() });
   };
   showToast({

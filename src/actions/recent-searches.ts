@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '@/domain/geodesy/coordinates';
+import type { Location } from '@/domain/locations/location';
 import type { Unsubscribe } from '@/services/device.service';
 import type { Services } from '@/services/services';
 import { type RecentSearch, useRecentSearchesStore } from '@/stores/recent-searches.store';
 
+import { showLocationOnMap } from './location-navigation';
 import { openMap } from './navigation';
 import { persistPreference } from './persist-preference';
 import { goToPlace } from './pin';
@@ -14,7 +16,7 @@ const MAX_RECENT_SEARCH_COUNT = 10;
 
 const storedSearchesSchema = z.array(coordinatesSchema.extend({ name: z.string().nullable() }));
 
-export const addRecentSearch = ({ name, lat, lon }: RecentSearch): void =>
+const addRecentSearch = ({ name, lat, lon }: RecentSearch): void =>
   useRecentSearchesStore.setState(({ recentSearches }) => {
     const others = recentSearches.filter((search) => search.lat !== lat || search.lon !== lon);
     return { recentSearches: [{ name, lat, lon }, ...others].slice(0, MAX_RECENT_SEARCH_COUNT) };
@@ -27,6 +29,11 @@ export const openSearchResult = (result: RecentSearch): void => {
   addRecentSearch(result);
   goToPlace(result, result.name);
   openMap();
+};
+
+export const openSavedSearchResult = (location: Location): void => {
+  addRecentSearch(location);
+  showLocationOnMap(location);
 };
 
 export const startRecentSearches = async (

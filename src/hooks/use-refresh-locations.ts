@@ -5,12 +5,12 @@ import { refreshLocations } from '@/actions/sync/sync';
 import { useServices } from './use-services';
 
 /** A sync that the user starts, with its progress. */
-export const useRefreshLocations = (): { isRefreshing: boolean; refresh: () => void } => {
+export const useRefreshLocations = (): { isRefreshing: boolean; startRefresh: () => void } => {
   const services = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const refresh = (): void => {
+  const startRefresh = (): void => {
     setIsRefreshing(true);
     void refreshLocations(services).then(() => setIsRefreshing(false));
   };
-  return { isRefreshing, refresh };
+  return { isRefreshing, startRefresh };
 };

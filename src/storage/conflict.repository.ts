@@ -2,13 +2,16 @@ import type { Location } from '@/domain/locations/location';
 
 import type { Database } from './database';
 import { type OwnerAccountId, RECORD_LOCAL_EDIT } from './location.repository';
-import { LOCATION_COLUMNS, type LocationRow, toLocation } from './location-row';
+import { runLocationWrite } from './location-row';
 
 export interface ConflictRepository {
   /** Resolves to the id of the location that `copyId` conflicts with, or to null. */
   findOriginalId: (owner: OwnerAccountId, copyId: string) => Promise<string | null>;
-  /** Makes the copy an ordinary location, and resolves to the changed row. */
-  detachCopy: (owner: OwnerAccountId, copyId: string) => Promise<Location[]>;
+  /** Makes the copy an ordinary location with the given name, and resolves to the changed row. */
+  detachCopy: (
+    owner: OwnerAccountId,
+    copy: Pick<Location, 'id' | 'name' | 'updatedAt'>,
+  ) => Promise<Location[]>;
 }
 
 export const createConflictRepository = (database: Database): ConflictRepository => ({
@@ -20,12 +23,13 @@ export const createConflictRepository = (database: Database): ConflictRepository
     return row?.originalId ?? null;
   },
 
-  detachCopy: async (owner, copyId) => {
-    const rows = await database.query<LocationRow>(
-      `UPDATE locations SET conflict_of = NULL, ${RECORD_LOCAL_EDIT}
-       WHERE id = ? AND owner_account_id IS ? RETURNING ${LOCATION_COLUMNS}`,
-      [copyId, owner],
-    );
-    return rows.map(toLocation);
-  },
+  detachCopy: (owner, { id, name, updatedAt }) =>
+    database.runTransaction((connection) =>
+      runLocationWrite(
+        connection,
+        `UPDATE locations SET conflict_of = NULL, name = ?, updated_at = ?, ${RECORD_LOCAL_EDIT}
+         WHERE id = ? AND owner_account_id IS ?`,
+        [name, updatedAt, id, owner],
+      ),
+    ),
 });

@@ -7,7 +7,7 @@ export interface LocationsState {
   ownerAccountId: string | null;
   /** The owner's locations that are not deleted, in no particular order. */
   locations: Location[];
-  /** The location that was opened last. It names the pin when several share one spot. */
+  /** The location that was opened last. It names the pin when several share one position. */
   selectedLocationId: string | null;
 }
 

@@ -4,9 +4,10 @@ import type { Location } from '@/domain/locations/location';
 import { removeConflictSuffix } from '@/domain/sync/conflict-name';
 import { t } from '@/i18n';
 import type { Services } from '@/services/services';
+import type { OwnerAccountId } from '@/storage/location.repository';
 import { getLocation, useLocationsStore } from '@/stores/locations.store';
 
-import { commitLocationWrite, deleteLocation } from '../locations';
+import { commitOrReport, deleteLocation } from '../locations';
 import { showToast } from '../toast';
 
 type ConflictServices = Pick<Services, 'conflictRepository' | 'locationRepository' | 'elevation'>;
@@ -34,15 +35,22 @@ export const loadConflict = async (
   return copy && originalId ? { copy, original: getLocation(originalId) ?? null } : null;
 };
 
-/** Returns the rows that put the copy's content in place of the original. */
-const promoteCopy = ({ copy, original }: Conflict, nowIso: string): Location[] => {
+/** Applies the choice in one transaction, and resolves to the changed rows. */
+const writeChoice = (
+  { conflictRepository, locationRepository }: ConflictServices,
+  owner: OwnerAccountId,
+  { copy, original }: Conflict,
+  choice: 'copy' | 'both',
+): Promise<Location[]> => {
+  if (choice === 'both') return conflictRepository.detachCopy(owner, copy);
+  const nowIso = new Date().toISOString();
   const promoted = { ...copy, name: removeConflictSuffix(copy.name), updatedAt: nowIso };
-  if (!original) return [promoted];
+  if (!original) return conflictRepository.detachCopy(owner, promoted);
   // The original keeps its id, which reminders refer to.
-  return [
+  return locationRepository.writeLocations(owner, [
     { ...promoted, id: original.id, isHome: original.isHome },
     { ...copy, isHome: false, updatedAt: nowIso, deletedAt: nowIso },
-  ];
+  ]);
 };
 
 /** Resolves to whether the choice was stored. */
@@ -51,22 +59,8 @@ export const settleConflict = async (
   conflict: Conflict,
   choice: ConflictChoice,
 ): Promise<boolean> => {
-  const { conflictRepository, locationRepository } = services;
   if (choice === 'original') return deleteLocation(services, conflict.copy);
-  try {
-    if (choice === 'copy') {
-      const rows = promoteCopy(conflict, new Date().toISOString());
-      await commitLocationWrite((owner) => locationRepository.writeLocations(owner, rows));
-    }
-    await commitLocationWrite((owner) => conflictRepository.detachCopy(owner, conflict.copy.id));
-    showToast({ kind: 'success', title: t('sync.conflict.settled') });
-    return true;
-  } catch {
-    showToast({
-      kind: 'error',
-      title: t('locations.writeFailure.title'),
-      message: t('locations.writeFailure.message'),
-    });
-    return false;
-  }
+  const settled = await commitOrReport((owner) => writeChoice(services, owner, conflict, choice));
+  if (settled) showToast({ kind: 'success', title: t('sync.conflict.settled') });
+  return settled !== null;
 };

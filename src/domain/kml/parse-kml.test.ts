@@ -7,7 +7,7 @@ import { createKmlParseJob, parseKmlFile } from './parse-kml';
 
 const parseText = (text, encoding = 'utf8') => parseKmlFile(Buffer.from(text, encoding));
 const parsePlacemark = (...args) => parseText(buildKml(buildPlacemark(...args))).placemarks[0];
-const withCode = (code, fields = {}) => expect.objectContaining({ code, ...fields });
+const matchErrorCode = (code, fields = {}) => expect.objectContaining({ code, ...fields });
 
 const samples = Object.entries(expectedByFile);
 
@@ -17,7 +17,7 @@ describe('the sample files', () => {
   });
 
   it.each(samples.filter(([, { error }]) => error))('refuses %s', (fileName, { error }) => {
-    expect(() => parseKmlFile(readKmlFixture(fileName))).toThrow(withCode(error));
+    expect(() => parseKmlFile(readKmlFixture(fileName))).toThrow(matchErrorCode(error));
   });
 
   it.each(['tpe_style_three_points_utf8_bom.kml', 'organic_maps_backup.kmz'])(
@@ -25,7 +25,7 @@ describe('the sample files', () => {
     (fileName) => {
       const bytes = readKmlFixture(fileName);
       for (let length = 0; length < bytes.length - 2; length++) {
-        expect(() => parseKmlFile(bytes.subarray(0, length))).toThrow(withCode('unsupportedFile'));
+        expect(() => parseKmlFile(bytes.subarray(0, length))).toThrow(matchErrorCode('unsupportedFile'));
       }
     },
   );
@@ -66,7 +66,7 @@ describe('parseKmlFile', () => {
 
   it('reports that a file has only addresses', () => {
     expect(() => parseText(buildKml('<Placemark><address>1 Example Road</address></Placemark>'))).toThrow(
-      withCode('noPoints', { noPointsReason: 'addresses' }),
+      matchErrorCode('noPoints', { noPointsReason: 'addresses' }),
     );
   });
 
@@ -83,11 +83,13 @@ describe('parseKmlFile', () => {
 
   it('refuses a declared entity instead of expanding it', () => {
     const kml = `<!DOCTYPE kml [<!ENTITY spot "Ridge">]>${buildKml(buildPlacemark('&spot;'))}`;
-    expect(() => parseText(kml)).toThrow(withCode('unsupportedFile'));
+    expect(() => parseText(kml)).toThrow(matchErrorCode('unsupportedFile'));
   });
 
   it('refuses bytes that are invalid in the file’s encoding', () => {
-    expect(() => parseText(buildKml(buildPlacemark('Föhre')), 'latin1')).toThrow(withCode('unsupportedFile'));
+    expect(() => parseText(buildKml(buildPlacemark('Föhre')), 'latin1')).toThrow(
+      matchErrorCode('unsupportedFile'),
+    );
   });
 
   it.each([
@@ -134,7 +136,7 @@ describe('parseKmlFile', () => {
 
   it('refuses more than 25 MB before its first step', () => {
     expect(() => createKmlParseJob(new Uint8Array(MAX_KML_BYTES + 1)).next()).toThrow(
-      withCode('fileTooLarge'),
+      matchErrorCode('fileTooLarge'),
     );
   });
 });

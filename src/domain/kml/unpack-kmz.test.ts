@@ -7,7 +7,7 @@ import { parseKmlFile } from './parse-kml';
 const DOCUMENT = strToU8(buildKml(buildPlacemark('Ridge')));
 const UNPACKED_SIZE_OFFSET = 24;
 
-const withCode = (code) => expect.objectContaining({ code });
+const matchErrorCode = (code) => expect.objectContaining({ code });
 
 /** Overwrites the unpacked size of the archive's last entry. */
 const declareUnpackedSize = (archive, size) => {
@@ -19,22 +19,22 @@ const declareUnpackedSize = (archive, size) => {
 describe('a KMZ file', () => {
   it('is refused when its KML entries together exceed 25 MB', () => {
     const archive = declareUnpackedSize(zipSync({ 'a.kml': DOCUMENT, 'b.kml': DOCUMENT }), MAX_KML_BYTES);
-    expect(() => parseKmlFile(archive)).toThrow(withCode('fileTooLarge'));
+    expect(() => parseKmlFile(archive)).toThrow(matchErrorCode('fileTooLarge'));
   });
 
   it('is refused when an entry unpacks to more than it declares', () => {
     const archive = declareUnpackedSize(zipSync({ 'doc.kml': DOCUMENT }), 10);
-    expect(() => parseKmlFile(archive)).toThrow(withCode('unsupportedFile'));
+    expect(() => parseKmlFile(archive)).toThrow(matchErrorCode('unsupportedFile'));
   });
 
   it('is refused when a digit of a coordinate is damaged', () => {
     const archive = Buffer.from(zipSync({ 'doc.kml': DOCUMENT }, { level: 0 }));
     archive.write('5', archive.indexOf('46.6'));
-    expect(() => parseKmlFile(archive)).toThrow(withCode('unsupportedFile'));
+    expect(() => parseKmlFile(archive)).toThrow(matchErrorCode('unsupportedFile'));
   });
 
   it('is refused when it has no KML entry', () => {
-    expect(() => parseKmlFile(zipSync({ 'photo.jpg': DOCUMENT }))).toThrow(withCode('unsupportedFile'));
+    expect(() => parseKmlFile(zipSync({ 'photo.jpg': DOCUMENT }))).toThrow(matchErrorCode('unsupportedFile'));
   });
 
   it('is read without unpacking its photos', () => {

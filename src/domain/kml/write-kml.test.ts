@@ -30,18 +30,23 @@ const MARKUP = [
   '\u00a0',
   '\u2028',
 ];
-const text = fc
+const textArbitrary = fc
   .array(fc.oneof(fc.constantFrom(...MARKUP), fc.string({ unit: 'binary', maxLength: 3 })))
   .map((parts) => parts.join(''));
-const degrees = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
-const validDraft = fc
-  .record({ name: text, notes: text, lat: degrees(90), lon: degrees(180) })
+const createDegreesArbitrary = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+const draftArbitrary = fc
+  .record({
+    name: textArbitrary,
+    notes: textArbitrary,
+    lat: createDegreesArbitrary(90),
+    lon: createDegreesArbitrary(180),
+  })
   .map((fields) => locationDraftSchema.safeParse(buildDraft(fields)).data)
   .filter(Boolean);
 
 describe('createKmlWriteJob', () => {
   it('keeps any name, notes and position through an export and an import', () => {
-    const property = fc.property(validDraft, (draft) => {
+    const property = fc.property(draftArbitrary, (draft) => {
       expect(readPlacemarks(writeKml(draft))).toMatchObject([
         {
           name: draft.name,

@@ -8,7 +8,7 @@ const GRID = Array.from({ length: 400 }, (_, index) => ({
   lon: Math.floor(index / 20) / 1000,
 }));
 
-const cluster = (points, zoom, halfSizePx = Infinity) =>
+const clusterPoints = (points, zoom, halfSizePx = Infinity) =>
   clusterLocations(projectLocations(points.map(buildLocation)), {
     center: toMercator(points[0]),
     zoom,
@@ -17,11 +17,11 @@ const cluster = (points, zoom, halfSizePx = Infinity) =>
 
 describe('clusterLocations', () => {
   it.each([0, 12, 14, 20])('puts each location in one cluster at zoom %d', (zoom) => {
-    expect(cluster(GRID, zoom).flatMap(({ members }) => members)).toHaveLength(GRID.length);
+    expect(clusterPoints(GRID, zoom).flatMap(({ members }) => members)).toHaveLength(GRID.length);
   });
 
   it('keeps clusters a radius apart', () => {
-    const clusters = cluster(GRID, 13);
+    const clusters = clusterPoints(GRID, 13);
     const distancesPx = clusters.flatMap((first, index) =>
       clusters.slice(index + 1).map((second) => Math.hypot(first.xPx - second.xPx, first.yPx - second.yPx)),
     );
@@ -29,11 +29,11 @@ describe('clusterLocations', () => {
   });
 
   it('separates every location when zoomed in', () => {
-    expect(cluster(GRID, 17)).toHaveLength(GRID.length);
+    expect(clusterPoints(GRID, 17)).toHaveLength(GRID.length);
   });
 
   it('keeps only what is in the window, across the antimeridian too', () => {
     const points = [179.99, -179.99, 170].map((lon) => ({ lat: 0, lon }));
-    expect(cluster(points, 12, 500).map(({ members }) => members[0].lon)).toEqual([179.99, -179.99]);
+    expect(clusterPoints(points, 12, 500).map(({ members }) => members[0].lon)).toEqual([179.99, -179.99]);
   });
 });

@@ -13,14 +13,19 @@ describe('createDuplicateIndex', () => {
   it.each([
     [9.99, true],
     [10.01, false],
-  ])('answers a distance of %d m with %s anywhere on Earth', (distanceM, expected) => {
-    const degrees = (limit) =>
+  ])('at a distance of %d m returns %s anywhere on Earth', (distanceM, expected) => {
+    const createDegreesArbitrary = (limit) =>
       fc.integer({ min: -limit * 1000, max: limit * 1000 }).map((value) => value / 1000);
-    const property = fc.property(degrees(90), degrees(180), degrees(180), (lat, lon, bearingDeg) => {
-      expect(isDuplicate({ lat, lon }, computeDestination({ lat, lon }, bearingDeg, distanceM))).toBe(
-        expected,
-      );
-    });
+    const property = fc.property(
+      createDegreesArbitrary(90),
+      createDegreesArbitrary(180),
+      createDegreesArbitrary(180),
+      (lat, lon, bearingDeg) => {
+        expect(isDuplicate({ lat, lon }, computeDestination({ lat, lon }, bearingDeg, distanceM))).toBe(
+          expected,
+        );
+      },
+    );
     fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
@@ -28,7 +33,7 @@ describe('createDuplicateIndex', () => {
     expect(isDuplicate({ lat: -16.8, lon: 179.99998 }, { lat: -16.8, lon: -179.99998 })).toBe(true);
   });
 
-  it('keeps another name on the same spot', () => {
+  it('keeps another name at the same position', () => {
     expect(isDuplicate({ lat: 1, lon: 2 }, { lat: 1, lon: 2, name: 'Tarn' })).toBe(false);
   });
 });

@@ -47,7 +47,7 @@ describe('findLocationAt', () => {
     expect(findLocationAt([buildLocation({ lat: 0, lon: 0 })], { lat: 0, lon: 0.000045 }, null)).toBeNull();
   });
 
-  it('prefers the selected one of two locations on a spot', () => {
+  it('prefers the selected one of two locations at one position', () => {
     const locations = [buildLocation(), buildLocation()];
     expect(findLocationAt(locations, locations[0], locations[1].id)).toBe(locations[1]);
   });

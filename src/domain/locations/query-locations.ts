@@ -7,8 +7,8 @@ import type { Location } from './location';
 export const SORT_ORDERS = ['name', 'distance', 'date'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
-const SAME_SPOT_DISTANCE_M = 2;
-const SAME_SPOT_LATITUDE_DEG = 0.00002;
+const SAME_POSITION_DISTANCE_M = 2;
+const SAME_POSITION_LATITUDE_DEG = 0.00002;
 const SORTED_DIGIT_COUNT = 12;
 
 /** Locations are immutable, so a value derived from one stays valid for as long as the object lives. */
@@ -64,8 +64,8 @@ export const findLocationAt = (
 ): Location | null => {
   const matches = locations.filter(
     (location) =>
-      Math.abs(location.lat - point.lat) <= SAME_SPOT_LATITUDE_DEG &&
-      computeSphericalDistanceM(point, location) <= SAME_SPOT_DISTANCE_M,
+      Math.abs(location.lat - point.lat) <= SAME_POSITION_LATITUDE_DEG &&
+      computeSphericalDistanceM(point, location) <= SAME_POSITION_DISTANCE_M,
   );
   return matches.find(({ id }) => id === preferredId) ?? matches[0] ?? null;
 };

@@ -23,7 +23,7 @@ export const kml = {
       unsupportedFile: {
         title: 'Unsupported file',
         message:
-          'Nothing was imported. Choose a complete KML or KMZ file, or export it again from the other app.',
+          'It is empty, incomplete, or not KML or KMZ, so nothing was imported. Export it again from the other app.',
       },
       fileTooLarge: {
         title: 'This file is too large',

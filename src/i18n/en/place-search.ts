@@ -9,6 +9,13 @@ export const placeSearch = {
   clearRecent: 'Clear recent searches',
   currentPin: 'Current pin',
   formatsHint: 'With no signal, try 46.6012, 7.9034 or 46°36′04″N 7°54′12″E, or paste a full map link.',
+  places: {
+    title: 'Places',
+    searching: 'Searching places',
+    unavailable: 'Search unavailable',
+    unavailableDetail:
+      'Place names need a connection. You can still type coordinates, or move the pin by hand.',
+  },
   noMatch: {
     title: 'Nothing found',
     text: 'Check the spelling. For coordinates, put the latitude first, like 46.6012, 7.9034.',

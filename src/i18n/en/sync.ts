@@ -62,11 +62,4 @@ export const sync = {
       message: 'Both versions are still saved. Go back and try again.',
     },
   },
-  places: {
-    title: 'Places',
-    searching: 'Searching places',
-    unavailable: 'Search unavailable',
-    unavailableDetail:
-      'Place names need a connection. You can still type coordinates, or move the pin by hand.',
-  },
 };

@@ -25,18 +25,18 @@ interface AccountDetailsProps {
 
 export const AccountDetails = ({ account, serverUrl }: AccountDetailsProps): ReactElement => {
   const services = useServices();
-  const { isRefreshing, refresh } = useRefreshLocations();
+  const { isRefreshing, startRefresh } = useRefreshLocations();
   return (
     <View className="w-full max-w-md grow gap-3 self-center">
       <Card className="flex-row items-center gap-3.5 p-3.5">
-        <View className="h-14 w-14 items-center justify-center rounded-full bg-accent-fill">
-          <Icon name="account-outline" size={30} color="primary" />
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-accent-fill">
+          <Icon name="account-outline" size={26} color="primary" />
         </View>
         <View className="flex-1">
           <AppText variant="caption" color="secondary">
             {t('account.signedInAs')}
           </AppText>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={1} ellipsizeMode="middle">
             {account.email}
           </AppText>
           <View className="flex-row pt-2">
@@ -45,7 +45,7 @@ export const AccountDetails = ({ account, serverUrl }: AccountDetailsProps): Rea
         </View>
       </Card>
       <SyncSummary syncedAtMs={account.syncedAtMs} />
-      <ActionButton icon="sync" label={t('sync.syncNow')} isBusy={isRefreshing} onPress={refresh} />
+      <ActionButton icon="sync" label={t('sync.syncNow')} isBusy={isRefreshing} onPress={startRefresh} />
       <Card>
         <ListRow
           title={t('account.webCompanion')}

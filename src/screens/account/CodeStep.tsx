@@ -33,7 +33,9 @@ export const CodeStep = ({ server, email, onChangeEmail }: CodeStepProps): React
   const [failure, setFailure] = useState<AccountFailure | null>(null);
   const [activity, setActivity] = useState<'verifying' | 'resending' | null>(null);
   const [resendTimeMs, setResendTimeMs] = useState(getResendTimeMs);
-  const seconds = useTimeStore((state) => Math.max(0, Math.round((resendTimeMs - state.nowMs) / SECOND_MS)));
+  const remainingSeconds = useTimeStore((state) =>
+    Math.max(0, Math.round((resendTimeMs - state.nowMs) / SECOND_MS)),
+  );
   useHardwareBack(onChangeEmail);
 
   const submitCode = async (completeCode: string): Promise<void> => {
@@ -76,10 +78,10 @@ export const CodeStep = ({ server, email, onChangeEmail }: CodeStepProps): React
         isBusy={activity === 'verifying'}
         onPress={() => void submitCode(code)}
       />
-      {seconds > 0 ? (
+      {remainingSeconds > 0 ? (
         <View className="min-h-12 justify-center">
           <AppText color="secondary" className="text-center">
-            {t('account.code.resendIn', { seconds })}
+            {t('account.code.resendIn', { seconds: remainingSeconds })}
           </AppText>
         </View>
       ) : (

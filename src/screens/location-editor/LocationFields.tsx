@@ -6,10 +6,13 @@ import { Chip } from '@/components/controls/Chip';
 import { Icon } from '@/components/controls/Icon';
 import { ToggleRow } from '@/components/controls/ToggleRow';
 import { TextField } from '@/components/forms/TextField';
+import { parseCoordinates } from '@/domain/geodesy/parse-coordinates';
+import { describeSurroundings } from '@/helpers/describe-surroundings';
 import { formatCoordinates, PRECISE_COORDINATE_DIGIT_COUNT } from '@/helpers/format-angle';
 import { t } from '@/i18n';
 import { useLocationsStore } from '@/stores/locations.store';
 import { usePinStore } from '@/stores/pin.store';
+import { useSettingsStore } from '@/stores/settings.store';
 
 import type { FormValidation, LocationForm } from './location-form';
 
@@ -29,7 +32,10 @@ export const LocationFields = ({
   onChange,
 }: LocationFieldsProps): ReactElement => {
   const homeName = useLocationsStore((state) => state.locations.find(({ isHome }) => isHome)?.name);
-  const pinText = usePinStore((state) => formatCoordinates(state.primary, PRECISE_COORDINATE_DIGIT_COUNT));
+  const pin = usePinStore((state) => state.primary);
+  const units = useSettingsStore((state) => state.units);
+  const pinText = formatCoordinates(pin, PRECISE_COORDINATE_DIGIT_COUNT);
+  const coordinates = parseCoordinates(form.coordinates);
   // Half-typed coordinates and a name that was just cleared are not errors yet.
   const [focusedField, setFocusedField] = useState<'name' | 'coordinates' | null>(null);
   const hidesNameError = focusedField === 'name' && form.name === '' && !hasSubmitted;
@@ -52,12 +58,16 @@ export const LocationFields = ({
           label={t('locations.editor.coordinates')}
           value={form.coordinates}
           error={hidesCoordinatesError ? null : errors.coordinates}
-          helpText={t('locations.editor.coordinatesHelp')}
+          helpText={
+            coordinates
+              ? describeSurroundings(pin, coordinates, units)
+              : t('locations.editor.coordinatesHelp')
+          }
           keyboardType="numbers-and-punctuation"
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="done"
-          onChangeText={(coordinates) => onChange({ coordinates })}
+          onChangeText={(text) => onChange({ coordinates: text })}
           onFocus={() => setFocusedField('coordinates')}
           onBlur={() => setFocusedField(null)}
         />

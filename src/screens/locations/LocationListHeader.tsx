@@ -10,6 +10,7 @@ import { SearchField } from '@/components/forms/SearchField';
 import type { Location } from '@/domain/locations/location';
 import { SORT_ORDERS } from '@/domain/locations/query-locations';
 import { formatNumber } from '@/helpers/format-number';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { useLocationsStore } from '@/stores/locations.store';
@@ -35,6 +36,8 @@ export const LocationListHeader = ({
   const totalCount = useLocationsStore((state) => state.locations.length);
   const isImporting = useIsImporting();
   const [isExporting, setIsExporting] = useState(false);
+  const isWide = useIsWideLayout();
+  const columnClass = isWide ? 'flex-1' : 'flex-none';
   const isFiltered = matches.length < totalCount;
 
   const exportMatches = async (): Promise<void> => {
@@ -46,12 +49,18 @@ export const LocationListHeader = ({
 
   return (
     <View className="gap-2">
-      <SearchField label={t('locations.searchLabel')} value={query} onChangeText={onChangeQuery} />
-      <SegmentedControl
-        options={SORT_OPTIONS}
-        value={sortOrder}
-        onChange={(locationSortOrder) => updateSettings({ locationSortOrder })}
-      />
+      <View className={`gap-2 ${isWide ? 'flex-row items-center' : 'flex-col'}`}>
+        <View className={columnClass}>
+          <SearchField label={t('locations.searchLabel')} value={query} onChangeText={onChangeQuery} />
+        </View>
+        <View className={columnClass}>
+          <SegmentedControl
+            options={SORT_OPTIONS}
+            value={sortOrder}
+            onChange={(locationSortOrder) => updateSettings({ locationSortOrder })}
+          />
+        </View>
+      </View>
       <View className="-mt-1 mb-1 min-h-11 flex-row items-center gap-2">
         <AppText variant="caption" color="secondary" className="flex-1">
           {isFiltered

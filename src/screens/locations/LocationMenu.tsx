@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { openLocationEditor } from '@/actions/location-navigation';
 import { deleteLocation } from '@/actions/locations';
@@ -32,7 +33,11 @@ export const LocationMenu = ({ location, onClose }: LocationMenuProps): ReactEle
         {formatCoordinates(location, PRECISE_COORDINATE_DIGIT_COUNT)}
         {elevationM !== null && ` · ${formatHeight(elevationM, units)}`}
       </AppText>
-      {notes ? <AppText numberOfLines={6}>{notes}</AppText> : null}
+      {notes ? (
+        <ScrollView nestedScrollEnabled tabIndex={0} className="max-h-36">
+          <AppText selectable>{notes}</AppText>
+        </ScrollView>
+      ) : null}
       <ListCard>
         <ListRow
           title={t('locations.edit')}

@@ -9,12 +9,12 @@ import { useAccountStore } from '@/stores/account.store';
 export const useSyncRefreshControl = (): ReactElement<RefreshControlProps> | undefined => {
   const palette = usePalette();
   const hasAccount = useAccountStore((state) => state.account !== null);
-  const { isRefreshing, refresh } = useRefreshLocations();
+  const { isRefreshing, startRefresh } = useRefreshLocations();
   if (!hasAccount) return undefined;
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={startRefresh}
       tintColor={palette.accent}
       colors={[palette.accent]}
       progressBackgroundColor={palette.raised}

@@ -5,28 +5,27 @@ import { Card } from '@/components/controls/Card';
 import { Icon } from '@/components/controls/Icon';
 import { ListRow } from '@/components/controls/ListRow';
 import { Section } from '@/components/controls/Section';
-import { findNearestTown } from '@/domain/places/nearest-town';
 import type { Coordinates } from '@/domain/types';
+import { describeSurroundings } from '@/helpers/describe-surroundings';
 import { formatCoordinates, PRECISE_COORDINATE_DIGIT_COUNT } from '@/helpers/format-angle';
 import { t } from '@/i18n';
-
-import { useDescribeOffset } from './use-describe-offset';
+import { usePinStore } from '@/stores/pin.store';
+import { useSettingsStore } from '@/stores/settings.store';
 
 interface CoordinatesResultProps {
   coordinates: Coordinates;
 }
 
-/** Shows how the text was read and what is nearby, so that swapped or mistyped numbers stand out. */
 export const CoordinatesResult = ({ coordinates }: CoordinatesResultProps): ReactElement => {
-  const offset = useDescribeOffset()(coordinates);
-  const town = findNearestTown(coordinates);
+  const pin = usePinStore((state) => state.primary);
+  const units = useSettingsStore((state) => state.units);
   return (
     <Section title={t('placeSearch.coordinates')}>
       <Card>
         <ListRow
           hasChevron
           title={formatCoordinates(coordinates, PRECISE_COORDINATE_DIGIT_COUNT)}
-          detail={town ? `${t('map.nearTown', { name: town.name })} · ${offset}` : offset}
+          detail={describeSurroundings(pin, coordinates, units)}
           leading={<Icon name="crosshairs" color="accent" />}
           onPress={() => openSearchResult({ ...coordinates, name: null })}
         />

@@ -25,18 +25,18 @@ interface PlaceResultsProps {
 export const PlaceResults = ({ search: { status, places, retry } }: PlaceResultsProps): ReactElement => {
   const describeOffset = useDescribeOffset();
   return (
-    <Section title={t('sync.places.title')}>
+    <Section title={t('placeSearch.places.title')}>
       <ListCard>
         {status === 'unavailable' && (
           <ListRow
-            title={t('sync.places.unavailable')}
-            detail={t('sync.places.unavailableDetail')}
+            title={t('placeSearch.places.unavailable')}
+            detail={t('placeSearch.places.unavailableDetail')}
             leading={<Icon name="cloud-off-outline" color="warning" />}
-            accessory={<IconButton icon="refresh" label={t('common.retry')} onPress={retry} />}
+            accessory={retry && <IconButton icon="refresh" label={t('common.retry')} onPress={retry} />}
           />
         )}
         {status === 'loading' && places.length === 0 && (
-          <ListRow title={t('sync.places.searching')} leading={<Spinner />} />
+          <ListRow title={t('placeSearch.places.searching')} leading={<Spinner />} />
         )}
         {places.map((place) => (
           <ListRow

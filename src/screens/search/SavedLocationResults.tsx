@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { showLocationOnMap } from '@/actions/location-navigation';
-import { addRecentSearch } from '@/actions/recent-searches';
+import { openSavedSearchResult } from '@/actions/recent-searches';
 import { AppText } from '@/components/controls/AppText';
 import { ListCard } from '@/components/controls/Card';
 import { ListRow } from '@/components/controls/ListRow';
@@ -31,10 +30,7 @@ export const SavedLocationResults = ({ locations }: SavedLocationResultsProps): 
             title={location.name}
             detail={describeOffset(location)}
             leading={<LocationIcon isHome={location.isHome} />}
-            onPress={() => {
-              addRecentSearch(location);
-              showLocationOnMap(location);
-            }}
+            onPress={() => openSavedSearchResult(location)}
           />
         ))}
       </ListCard>

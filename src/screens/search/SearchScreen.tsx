@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
-import { openSearchResult } from '@/actions/recent-searches';
+import { openSavedSearchResult, openSearchResult } from '@/actions/recent-searches';
 import { SearchField } from '@/components/forms/SearchField';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { isLink } from '@/domain/geodesy/map-link';
@@ -29,9 +29,10 @@ export const SearchScreen = (): ReactElement => {
 
   const openFirstResult = (): void => {
     const typed = parseCoordinates(text);
-    if (typed) openSearchResult({ ...typed, name: null });
-    else if (search.status === 'loaded' && !hasLocalResults && search.places[0])
-      openSearchResult(search.places[0]);
+    if (typed) return openSearchResult({ ...typed, name: null });
+    if (locations[0]) return openSavedSearchResult(locations[0]);
+    const result = recentSearches[0] ?? (search.status === 'loaded' ? search.places[0] : undefined);
+    if (query && result) openSearchResult(result);
   };
 
   return (

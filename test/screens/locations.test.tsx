@@ -2,18 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { usePinStore } from '@/stores/pin.store';
 
-import { redirectSystemPath } from '../../../app/+native-intent';
-import { buildKml, buildPlacemark, readKmlFixture } from '../../../test/builders/kml';
-import { createFakeDocuments } from '../../../test/fakes/fake-documents';
-import { getListedNames, importFile, seedLocations } from '../../../test/support/locations';
-import {
-  advanceTime,
-  navigate,
-  press,
-  renderApp,
-  toggleSwitch,
-  typeText,
-} from '../../../test/support/render-app';
+import { redirectSystemPath } from '../../app/+native-intent';
+import { buildKml, buildPlacemark, readKmlFixture } from '../builders/kml';
+import { createFakeDocuments } from '../fakes/fake-documents';
+import { getListedNames, importFile, seedLocations } from '../support/locations';
+import { advanceTime, navigate, press, renderApp, toggleSwitch, typeText } from '../support/render-app';
 
 const TARN = { name: 'Tarn', lat: 54.45, lon: -3.2 };
 const FOEHRE = { name: 'Große Föhre', lat: 47.4456, lon: 11.0123 };
@@ -98,6 +91,12 @@ describe('the editor', () => {
     await typeText(label, text);
     await press('Save');
     expectText(message);
+  });
+
+  it('names the town near typed coordinates', async () => {
+    await renderApp({ path: '/location/new' });
+    await typeText('Coordinates', '46.6012, 7.9034');
+    expectText(/^Near Interlaken · /);
   });
 
   it('keeps unsaved changes when leaving is cancelled', async () => {

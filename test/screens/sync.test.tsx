@@ -3,9 +3,10 @@ import { RefreshControl } from 'react-native';
 
 import { ServerError } from '@/services/server-client';
 
+import { buildKml, buildPlacemark } from '../builders/kml';
 import { EMAIL, signIn } from '../support/account';
 import { getListedNames, importFile, seedLocations } from '../support/locations';
-import { advanceTime, press, renderApp, typeText } from '../support/render-app';
+import { advanceTime, navigate, press, renderApp, typeText } from '../support/render-app';
 
 let services, server, ridge;
 
@@ -60,6 +61,18 @@ it.each([
   expect(getListedNames()).toContain('Summit');
 });
 
+it('counts down the locations that wait for upload', async () => {
+  const putLocation = server.routes['PUT /locations/:id'];
+  server.routes['PUT /locations/:id'] = (request) =>
+    request.body.name === 'Spot 49' ? new Promise(() => undefined) : putLocation(request);
+  const placemarks = Array.from({ length: 50 }, (_, index) => buildPlacemark(`Spot ${index}`));
+  await importFile(services, buildKml(...placemarks));
+  await advanceTime(1000);
+  await navigate('/account');
+  expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
+  expect(screen.getByText('2')).toBeOnTheScreen();
+});
+
 it('reports a failed pull-to-refresh', async () => {
   server.failure = new ServerError(null);
   await pullToRefresh();
@@ -76,10 +89,7 @@ it('flags a rejected row, and sends it again on pull-to-refresh', async () => {
 
 it('pulls before it checks an import for duplicates', async () => {
   await server.writeRemotely(EMAIL, { name: 'Summit', lat: 10, lon: 20 });
-  await importFile(
-    services,
-    '<kml><Placemark><name>Summit</name><Point><coordinates>20,10</coordinates></Point></Placemark></kml>',
-  );
+  await importFile(services, buildKml(buildPlacemark('Summit', '20,10')));
   expect(screen.getByText('No new locations')).toBeOnTheScreen();
 });
 

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { ServerError } from '@/services/server-client';
 
-import { FAKE_CODE } from '../../../test/fakes/fake-server';
-import { EMAIL, pressInSheet, requestCode, signIn } from '../../../test/support/account';
-import { getListedNames, seedLocations } from '../../../test/support/locations';
-import { advanceTime, navigate, press, renderApp, typeText } from '../../../test/support/render-app';
+import { FAKE_CODE } from '../fakes/fake-server';
+import { EMAIL, pressInSheet, requestCode, signIn } from '../support/account';
+import { getListedNames, seedLocations } from '../support/locations';
+import { advanceTime, navigate, press, renderApp, typeText } from '../support/render-app';
 
 const renderSignedIn = async () => {
   const app = await renderApp({ path: '/locations' });

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ServerError } from '@/services/server-client';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
 
 import { createEmitter } from '../fakes/emitter';
+import { seedLocations } from '../support/locations';
 import { advanceTime, navigate, press, renderApp, typeText } from '../support/render-app';
 
 const PARIS = { name: 'Paris', region: 'Texas', country: 'United States', lat: 33.661, lon: -95.556 };
@@ -14,20 +15,21 @@ const PLAN_PATH = '/plan?lat=46.601200&lon=7.903400&time=2027-08-02T18:30:00.000
 const getSelectedTime = () => new Date(useTimeStore.getState().selectedTimeMs).toISOString();
 
 describe('place search', () => {
-  let server;
+  let services, server;
 
-  const search = async (text) => {
+  const typeQuery = async (text) => {
     await typeText('Place, coordinates or map link', text);
     await advanceTime(300);
   };
 
   beforeEach(async () => {
-    ({ server } = (await renderApp({ path: '/search' })).services);
+    ({ services } = await renderApp({ path: '/search' }));
+    ({ server } = services);
     server.routes['GET /geocode'] = async () => ({ results: [PARIS] });
   });
 
   it('moves the pin to a tapped result', async () => {
-    await search('Paris');
+    await typeQuery('Paris');
     await press(/Texas, United States/);
     expect(usePinStore.getState()).toMatchObject({
       primary: { lat: 33.661, lon: -95.556 },
@@ -35,12 +37,12 @@ describe('place search', () => {
     });
   });
 
-  it('drops a reply that arrives after a later one', async () => {
+  it('drops a response that arrives after a later one', async () => {
     server.send.mockImplementationOnce(
       () => new Promise((resolve) => setTimeout(resolve, 1000, { results: [PARMA] })),
     );
-    await search('Par');
-    await search('Paris');
+    await typeQuery('Par');
+    await typeQuery('Paris');
     await advanceTime(1000);
     expect(screen.getByText('Paris')).toBeOnTheScreen();
     expect(screen.queryByText('Parma')).toBeNull();
@@ -48,15 +50,34 @@ describe('place search', () => {
 
   it('shows "Search unavailable" after a failure, until a retry succeeds', async () => {
     server.send.mockRejectedValueOnce(new ServerError(null));
-    await search('Paris');
+    await typeQuery('Paris');
     expect(screen.getByText('Search unavailable')).toBeOnTheScreen();
     await press('Try again');
     await advanceTime(300);
     expect(screen.getByText('Paris')).toBeOnTheScreen();
   });
 
+  it('offers no retry without a connection', async () => {
+    act(() => services.connectivity.setOnline(false));
+    await typeQuery('Paris');
+    expect(screen.getByText('Search unavailable')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+  });
+
+  it.each([
+    ['Paris', { lat: PARIS.lat, lon: PARIS.lon }],
+    ['tarn', { lat: 54.45, lon: -3.2 }],
+    ['46.6, 7.9', { lat: 46.6, lon: 7.9 }],
+  ])('opens the top result for "%s" with the search key', async (query, expectedPin) => {
+    await seedLocations(services, { name: 'Tarn', lat: 54.45, lon: -3.2 });
+    await typeQuery(query);
+    fireEvent(screen.getByLabelText('Place, coordinates or map link'), 'submitEditing');
+    await advanceTime();
+    expect(usePinStore.getState().primary).toEqual(expectedPin);
+  });
+
   it('sends no coordinates to the server', async () => {
-    await search('46.6012, 7.9034');
+    await typeQuery('46.6012, 7.9034');
     expect(server.send).not.toHaveBeenCalled();
   });
 });
