@@ -29,3 +29,14 @@ export const openDetails = async (page: Page): Promise<void> => {
   await pressButton(page, 'Show details');
   await page.waitForTimeout(700);
 };
+
+/** Turns the red screen on in Settings, and returns to the map. */
+export const enableRedScreen = async (page: Page): Promise<void> => {
+  await pressTab(page, 'Map');
+  await pressButton(page, 'Settings');
+  await pressSwitch(page, 'Red screen');
+  await pressButton(page, 'Back');
+};
+
+/** A name of the maximum length, 80 characters. */
+export const LONG_NAME = 'Second hairpin above the hut, park on the left and follow the fence to the tower';

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, pressTab, type Scene } from '../scene';
+import { enableRedScreen, LONG_NAME, pressButton, pressTab, type Scene } from '../scene';
 
 type SamplePoint = [name: string, lat: number, lon: number, notes?: string];
 
@@ -12,11 +12,7 @@ const SAMPLE_POINTS: SamplePoint[] = [
   ['Stone hut', 28.0836, 85.3712],
   ['Große Föhre am Grat', 47.4456, 11.0123],
   ['Adventdalen', 78.2, 15.83],
-  [
-    'Second hairpin above the hut, park on the left and follow the fence until the three towers',
-    46.905,
-    12.505,
-  ],
+  [`${LONG_NAME} and a few more words`, 46.905, 12.505, 'Park at the hut and follow the fence. '.repeat(20)],
 ];
 
 const createKml = (points: SamplePoint[]): string =>
@@ -56,7 +52,7 @@ const openEditor = async (page: Page): Promise<void> => {
 const fillField = (page: Page, label: string, text: string): Promise<void> =>
   page.getByLabel(label, { exact: true }).last().fill(text);
 
-const search = (page: Page, text: string): Promise<void> =>
+const typeQuery = (page: Page, text: string): Promise<void> =>
   fillField(page, 'Place, coordinates or map link', text);
 
 /** A scene that starts on the Locations tab with the sample points saved. */
@@ -85,6 +81,15 @@ export const scenes: Scene[] = [
   createListScene('locations-menu', async (page) => {
     await pressTab(page, 'Distance');
     await pressButton(page, 'More for Gosaikunda shore');
+  }),
+  createListScene('locations-menu-long', (page) => pressButton(page, `More for ${LONG_NAME}`)),
+  createListScene('locations-deleted', async (page) => {
+    await pressButton(page, `More for ${LONG_NAME}`);
+    await pressButton(page, /Delete$/);
+  }),
+  createListScene('red-locations', async (page) => {
+    await enableRedScreen(page);
+    await pressTab(page, 'Locations');
   }),
   createMapScene('locations-markers', SAMPLE_POINTS),
   createMapScene('locations-markers-dense', createManyPoints(10_000)),
@@ -115,7 +120,7 @@ export const scenes: Scene[] = [
     name: 'search-start',
     prepare: async (page: Page): Promise<void> => {
       await pressButton(page, /^Search$/);
-      await search(page, '28.0837, 85.3925');
+      await typeQuery(page, '28.0837, 85.3925');
       await page.keyboard.press('Enter');
       await pressButton(page, /^Search$/);
     },
@@ -123,16 +128,16 @@ export const scenes: Scene[] = [
   {
     name: 'search-coordinates',
     path: '/search',
-    prepare: (page) => search(page, "N 46° 36.072' E 007° 54.204'"),
+    prepare: (page) => typeQuery(page, "N 46° 36.072' E 007° 54.204'"),
   },
   createListScene('search-saved', async (page) => {
     await pressTab(page, 'Map');
     await pressButton(page, /^Search$/);
-    await search(page, 'prayer');
+    await typeQuery(page, 'er');
   }),
   {
     name: 'search-short-link',
     path: '/search',
-    prepare: (page) => search(page, 'https://maps.app.goo.gl/Example'),
+    prepare: (page) => typeQuery(page, 'https://maps.app.goo.gl/Example'),
   },
 ];

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, pressTab, type Scene } from '../scene';
+import { pressButton, type Scene } from '../scene';
 
 const openMapTypes = (page: Page): Promise<void> => pressButton(page, 'Map type and overlays');
 
@@ -9,12 +9,6 @@ const chooseMapType = (name: string) => async (page: Page) => {
   await page.getByRole('radio', { name }).click();
   await pressButton(page, 'Close');
   await page.waitForTimeout(2000);
-};
-
-const downloadRegion = async (page: Page, name: string): Promise<void> => {
-  await pressButton(page, 'Download a region');
-  await page.getByLabel('Name').fill(name);
-  await pressButton(page, /^Download · /);
 };
 
 export const scenes: Scene[] = [
@@ -51,28 +45,6 @@ export const scenes: Scene[] = [
     prepare: async (page) => {
       await page.context().grantPermissions([]);
       await pressButton(page, 'Move the pin to my location');
-    },
-  },
-  { name: 'offline-maps-empty', path: '/offline-maps' },
-  {
-    name: 'offline-maps-editor',
-    path: '/offline-maps/new',
-    prepare: (page) => pressTab(page, 'Cycling topo'),
-  },
-  {
-    name: 'offline-maps-list',
-    path: '/offline-maps',
-    expectedErrors: /ERR_INTERNET_DISCONNECTED|Failed to fetch|Disconnected from Metro/,
-    prepare: async (page) => {
-      await downloadRegion(page, 'Gosaikunda lakes');
-      await page.getByText('Complete').waitFor();
-      await downloadRegion(page, 'Langtang valley');
-      await page.getByRole('progressbar', { name: /^Download of/ }).waitFor();
-      await page.context().setOffline(true);
-      await page.getByText('Failed', { exact: true }).waitFor();
-      await downloadRegion(page, 'Kyanjin Ri');
-      await downloadRegion(page, 'Tserko Ri');
-      await page.context().setOffline(false);
     },
   },
 ];

@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 import type { RemoteLocation } from '@/domain/sync/protocol';
 
 import { getStandInPort } from '../../../dev/ports';
-import { pressButton, type Scene } from '../scene';
+import { LONG_NAME, pressButton, type Scene } from '../scene';
 
 const REFUSED_REQUEST = /Failed to load resource/;
 
@@ -30,7 +30,7 @@ const signInWithConflict = async (page: Page): Promise<string> => {
   await page.getByLabel('Six-digit code').fill(code);
   const { token } = await (await verification).json();
 
-  const upload = (id: string, fields: Partial<RemoteLocation>): Promise<unknown> => {
+  const uploadLocation = (id: string, fields: Partial<RemoteLocation>): Promise<unknown> => {
     const time = new Date().toISOString();
     const content = {
       notes: '',
@@ -51,11 +51,11 @@ const signInWithConflict = async (page: Page): Promise<string> => {
       },
     });
   };
-  const [lakeId, lake] = [randomUUID(), { name: 'Gosainkunda shore', lat: 28.0833, lon: 85.4144 }];
-  await upload(lakeId, { ...lake, notes: 'Calm water before 6:00. Bring the 14 mm.' });
-  await upload(lakeId, { ...lake, notes: 'The east path is icy until May.' });
-  await upload(randomUUID(), { name: 'Laurebina pass', lat: 28.0748, lon: 85.4297, isHome: true });
-  await upload(randomUUID(), { name: 'Kyanjin Ri', lat: 28.2226, lon: 85.5737 });
+  const [lakeId, lake] = [randomUUID(), { name: LONG_NAME, lat: 28.0833, lon: 85.4144 }];
+  await uploadLocation(lakeId, { ...lake, notes: 'Calm water before 6:00. Bring the 14 mm.' });
+  await uploadLocation(lakeId, { ...lake, notes: 'The east path is icy until May.' });
+  await uploadLocation(randomUUID(), { name: 'Laurebina pass', lat: 28.0748, lon: 85.4297, isHome: true });
+  await uploadLocation(randomUUID(), { name: 'Kyanjin Ri', lat: 28.2226, lon: 85.5737 });
   await pressButton(page, 'Sync now');
   await page.getByText('Conflicts to settle').waitFor();
   await page.getByRole('button', { name: 'Sync now', disabled: false }).waitFor();
@@ -101,9 +101,19 @@ export const scenes: Scene[] = [
   {
     name: 'sync-conflict',
     path: '/locations',
+    now: new Date().toISOString(),
     prepare: async (page) => {
       await showSyncedList(page);
       await pressButton(page, /^Settle the conflict/);
+    },
+  },
+  { name: 'sync-conflict-gone', path: '/conflict/unknown' },
+  {
+    name: 'account-delete',
+    path: '/account',
+    prepare: async (page) => {
+      await signInWithConflict(page);
+      await pressButton(page, 'Delete account');
     },
   },
   { name: 'places-results', path: '/search', prepare: (page) => page.getByRole('searchbox').fill('Kath') },
