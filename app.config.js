@@ -4,6 +4,7 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'app.ridgelight';
 const BACKGROUND_COLOR = '#0a0a0a';
+const ACCENT_COLOR = '#4ade80';
 
 // expo-location and expo-sensors both write this text, and a false in either would delete it.
 const MOTION_PERMISSION =
@@ -146,6 +147,6 @@ module.exports = {
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
     resolvePath('plugins/without-push-entitlement.js'),
-    'expo-notifications',
+    ['expo-notifications', { icon: resolvePath('assets/images/notification-icon.png'), color: ACCENT_COLOR }],
   ],
 };

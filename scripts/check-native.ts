@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
+const SERVER_HOST = 'ridgelight.example.com';
 
 /** What the app's own manifest may request. Libraries add network state, notifications and boot completion. */
 const ANDROID_PERMISSIONS = [
@@ -32,6 +33,7 @@ const listProblems = (projectDirectory: string): string[] => {
     readFileSync(path.join(projectDirectory, relativePath), 'utf8');
   const manifest = readText('android/app/src/main/AndroidManifest.xml');
   const infoPlist = readText('ios/Ridgelight/Info.plist');
+  const entitlements = readText('ios/Ridgelight/Ridgelight.entitlements');
   const androidPermissions = listMatches(
     manifest,
     /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g,
@@ -42,10 +44,13 @@ const listProblems = (projectDirectory: string): string[] => {
     'iOS bundle identifier': readText('ios/Ridgelight.xcodeproj/project.pbxproj').includes('app.ridgelight'),
     'link scheme':
       manifest.includes('android:scheme="ridgelight"') && infoPlist.includes('<string>ridgelight</string>'),
+    'plan links':
+      manifest.includes(`android:host="${SERVER_HOST}"`) && entitlements.includes(`applinks:${SERVER_HOST}`),
     'KML file types': manifest.includes('google-earth.kml+xml') && infoPlist.includes('com.google.earth.kmz'),
     'icons and splash': [
       'android/app/src/main/res/mipmap-xxhdpi/ic_launcher_foreground.webp',
       'android/app/src/main/res/drawable-xxhdpi/splashscreen_logo.png',
+      'android/app/src/main/res/drawable-xxhdpi/notification_icon.png',
       'ios/Ridgelight/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
       'ios/Ridgelight/SplashScreen.storyboard',
     ].every((relativePath) => existsSync(path.join(projectDirectory, relativePath))),
@@ -56,7 +61,7 @@ const listProblems = (projectDirectory: string): string[] => {
     ),
     'iOS permission texts': !infoPlist.includes('Allow $(PRODUCT_NAME)'),
     'no background modes': !infoPlist.includes('UIBackgroundModes'),
-    'no push entitlement': !readText('ios/Ridgelight/Ridgelight.entitlements').includes('aps-environment'),
+    'no push entitlement': !entitlements.includes('aps-environment'),
   };
   return Object.keys(checks).filter((name) => !checks[name]);
 };
@@ -70,6 +75,7 @@ try {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: projectDirectory,
     stdio: 'inherit',
+    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: `https://${SERVER_HOST}` },
   });
 
   const problems = listProblems(projectDirectory);

@@ -14,6 +14,8 @@ const ICONS = [
   { fileName: 'favicon.png', sizePx: 64, markFraction: 1, isOpaque: true },
 ];
 
+const NOTIFICATION_ICON_SIZE_PX = 96;
+
 const generateIcons = async (): Promise<void> => {
   for (const { fileName, sizePx, markFraction, isOpaque } of ICONS) {
     const mark = await sharp(path.join(PROJECT_ROOT, 'assets/images/mark.svg'))
@@ -25,6 +27,12 @@ const generateIcons = async (): Promise<void> => {
     ]);
     writeAsset(`assets/images/${fileName}`, await (isOpaque ? icon.removeAlpha() : icon).png().toBuffer());
   }
+  // Android draws only the alpha channel of a notification icon.
+  const silhouette = sharp(path.join(PROJECT_ROOT, 'assets/images/mark-silhouette.svg'));
+  writeAsset(
+    'assets/images/notification-icon.png',
+    await silhouette.resize(NOTIFICATION_ICON_SIZE_PX).png().toBuffer(),
+  );
 };
 
 void generateIcons();
