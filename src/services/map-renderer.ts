@@ -3,9 +3,12 @@ import Constants from 'expo-constants';
 
 import type { WebRendererLoader } from './web-renderer';
 
+/** The Android SDK throws on a blank token, even when no Mapbox style or tile is requested. */
+const UNSET_TOKEN = 'pk.unset';
+
 /** Configures the native SDK. The token must be set before a map mounts, and before the telemetry call. */
 export const initializeMapRenderer = (mapboxToken: string | null): WebRendererLoader | null => {
-  void setAccessToken(mapboxToken ?? '');
+  void setAccessToken(mapboxToken ?? UNSET_TOKEN);
   setTelemetryEnabled(false);
   return null;
 };

@@ -25,6 +25,9 @@ export interface PositionService {
 const FIX_TIMEOUT_MS = 45_000;
 const WATCH_DISTANCE_M = 3;
 
+/** Android's dialog asks for network location, which needs a signal, and declining it cancels the GPS request. */
+const FIX_OPTIONS = { accuracy: ExpoLocation.Accuracy.High, mayShowUserSettingsDialog: false };
+
 const toFix = ({ coords }: ExpoLocation.LocationObject): PositionFix => ({
   lat: coords.latitude,
   lon: coords.longitude,
@@ -38,7 +41,7 @@ const requestPermission = async (): Promise<boolean> =>
 const waitForFix = (): Promise<PositionResult> =>
   new Promise((resolve) => {
     const timer = setTimeout(() => resolve({ failure: 'noFix' }), FIX_TIMEOUT_MS);
-    ExpoLocation.getCurrentPositionAsync({ accuracy: ExpoLocation.Accuracy.High })
+    ExpoLocation.getCurrentPositionAsync(FIX_OPTIONS)
       .then((location) => resolve({ fix: toFix(location) }))
       .catch(() => resolve({ failure: 'noFix' }))
       .finally(() => clearTimeout(timer));
@@ -53,11 +56,7 @@ export const createPositionService = (): PositionService => ({
     return waitForFix();
   },
   watchFixes: async (listener) => {
-    const options = {
-      accuracy: ExpoLocation.Accuracy.High,
-      distanceInterval: WATCH_DISTANCE_M,
-      mayShowUserSettingsDialog: false,
-    };
+    const options = { ...FIX_OPTIONS, distanceInterval: WATCH_DISTANCE_M };
     const subscription = await ExpoLocation.watchPositionAsync(options, (location) =>
       listener(toFix(location)),
     );
