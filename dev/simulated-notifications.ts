@@ -11,7 +11,7 @@ const hasPermission = (): Promise<boolean> =>
 export const createSimulatedNotifications = (): NotificationService => {
   const pending = new Map<string, LocalNotification>();
   return {
-    needsExactAlarmAccess: false,
+    requestExactAlarms: null,
     hasPermission,
     requestPermission: hasPermission,
     listPending: () => Promise.resolve([...pending.values()]),

@@ -1,7 +1,14 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createNotificationService } from './notification.adapter';
 
+jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('../../app.config') }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -63,4 +70,39 @@ it('reports and clears the notification that launched the app', () => {
 
   expect(listener.mock.calls).toEqual([[NOTIFICATION.path]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+describe('exact alarms', () => {
+  const createAndroidService = (apiLevel) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    return createNotificationService();
+  };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('need no consent on Android 13', () => {
+    expect(createAndroidService(33).requestExactAlarms).toBeNull();
+  });
+
+  it("are requested on this app's settings page on Android 14", async () => {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([]);
+
+    await createAndroidService(34).requestExactAlarms();
+
+    expect(startActivityAsync).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+      data: 'package:app.ridgelight',
+    });
+  });
+
+  it('replace the alarms of upcoming notifications', async () => {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: 'overdue', content: { data: { path: '/', triggerTimeMs: Date.now() - 60_000 } } },
+      { identifier: 'upcoming', content: { data: { path: '/', triggerTimeMs: Date.now() + 60_000 } } },
+    ]);
+
+    await createAndroidService(34).requestExactAlarms();
+
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([[{ identifier: 'upcoming' }]]);
+  });
 });

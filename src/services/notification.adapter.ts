@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
@@ -16,6 +18,35 @@ const dataSchema = z
   .object({ path: z.string(), triggerTimeMs: z.number() })
   .catch({ path: '/', triggerTimeMs: 0 });
 
+const listPending: NotificationService['listPending'] = async () =>
+  (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
+    id: identifier,
+    title: content.title ?? '',
+    body: content.body ?? '',
+    ...dataSchema.parse(content.data),
+  }));
+
+const schedule: NotificationService['schedule'] = async ({ id, title, body, path, triggerTimeMs }) => {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { path, triggerTimeMs } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: triggerTimeMs,
+      channelId: CHANNEL_ID,
+    },
+  });
+};
+
+const requestExactAlarms = async (): Promise<void> => {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: `package:${Constants.expoConfig?.android?.package}`,
+  });
+  // An alarm stays inexact until it is set again.
+  const upcoming = (await listPending()).filter(({ triggerTimeMs }) => triggerTimeMs > Date.now());
+  await Promise.all(upcoming.map(schedule));
+};
+
 export const createNotificationService = (): NotificationService | null => {
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -27,8 +58,9 @@ export const createNotificationService = (): NotificationService | null => {
       }),
   });
 
+  const isExactAlarmOptIn = Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL;
   return {
-    needsExactAlarmAccess: Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL,
+    requestExactAlarms: isExactAlarmOptIn ? requestExactAlarms : null,
     hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
     requestPermission: async () => {
       // Android 13 shows its prompt only after a channel exists. iOS ignores this call.
@@ -38,24 +70,8 @@ export const createNotificationService = (): NotificationService | null => {
       });
       return (await Notifications.requestPermissionsAsync()).granted;
     },
-    listPending: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier, content }) => ({
-        id: identifier,
-        title: content.title ?? '',
-        body: content.body ?? '',
-        ...dataSchema.parse(content.data),
-      })),
-    schedule: async ({ id, title, body, path, triggerTimeMs }) => {
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { path, triggerTimeMs } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: triggerTimeMs,
-          channelId: CHANNEL_ID,
-        },
-      });
-    },
+    listPending,
+    schedule,
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
     subscribeToTaps: (listener) => {
       const handleResponse = ({ notification }: Notifications.NotificationResponse): void => {

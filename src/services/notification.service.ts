@@ -4,8 +4,8 @@ import type { Unsubscribe } from './device.service';
 
 /** Local notifications. Nothing is pushed from a server. */
 export interface NotificationService {
-  /** True where the system delivers late until the user allows exact alarms. */
-  needsExactAlarmAccess: boolean;
+  /** Opens the system page that allows exact alarms, and resolves on return. Null where they need no consent. */
+  requestExactAlarms: (() => Promise<void>) | null;
   hasPermission: () => Promise<boolean>;
   /** Shows the system prompt when it still can. Resolves to whether notifications are allowed. */
   requestPermission: () => Promise<boolean>;

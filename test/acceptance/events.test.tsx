@@ -111,6 +111,17 @@ describe('reminders', () => {
     expect(await services.reminderRepository.listReminders()).toEqual([]);
   });
 
+  it('offers exact alarms where they need consent', async () => {
+    const notifications = { ...createFakeNotifications(), requestExactAlarms: jest.fn() };
+    await openEvents({ services: { notifications } });
+    await setReminder('Full moon', '30 min before');
+    await press('Reminders', 'tab');
+
+    await press('Open settings');
+
+    expect(notifications.requestExactAlarms).toHaveBeenCalled();
+  });
+
   it('explains a lead time that has passed', async () => {
     const { services } = await openEvents();
 

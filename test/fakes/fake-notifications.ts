@@ -8,7 +8,7 @@ export const createFakeNotifications = ({ isAllowed = true, launchPath = null } 
   const taps = createEmitter();
   const service = {
     isAllowed,
-    needsExactAlarmAccess: false,
+    requestExactAlarms: null,
     hasPermission: async () => service.isAllowed,
     requestPermission: async () => service.isAllowed,
     getPending: () => [...pending.values()].filter(({ triggerTimeMs }) => triggerTimeMs > Date.now()),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { dismissHint } from '@/actions/settings';
@@ -13,9 +13,11 @@ interface HintProps {
   /** Stored when the hint is dismissed, so it never returns. */
   hintId: string;
   text: string;
+  /** A button that acts on the hint. */
+  children?: ReactNode;
 }
 
-export const Hint = ({ hintId, text }: HintProps): ReactElement | null => {
+export const Hint = ({ hintId, text, children }: HintProps): ReactElement | null => {
   const isDismissed = useSettingsStore((state) => state.dismissedHintIds.includes(hintId));
   if (isDismissed) return null;
   return (
@@ -24,6 +26,7 @@ export const Hint = ({ hintId, text }: HintProps): ReactElement | null => {
       <AppText variant="caption" className="flex-1 py-1.5" maxFontSizeMultiplier={1.3}>
         {text}
       </AppText>
+      {children}
       <IconButton
         icon="close"
         label={t('common.dismiss')}

@@ -31,7 +31,7 @@ export const reminders = {
   limit:
     'Your phone holds the next %{count} reminders. Open Ridgelight now and then, and it adds the later ones.',
   exactAlarms:
-    'Android can deliver reminders late. To get them on time, allow “Alarms & reminders” in Ridgelight’s app settings.',
+    'Android can deliver reminders late. To get them on time, tap the gear and allow “Alarms & reminders”.',
   empty: {
     title: 'No reminders yet',
     message:

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { reconcileReminders } from '@/actions/reminder-schedule';
 import { ActionButton } from '@/components/controls/ActionButton';
-import { Hint } from '@/components/controls/Hint';
 import { Notice } from '@/components/controls/Notice';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { LIST_CONTENT_STYLE, NO_SCROLL_ANCHORING } from '@/components/layout/list-style';
 import { ScreenScrollView } from '@/components/layout/Screen';
+import { ExactAlarmHint } from '@/components/reminders/ExactAlarmHint';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { MAX_SCHEDULED_COUNT } from '@/domain/reminders/plan-schedule';
 import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
@@ -61,9 +61,7 @@ export const ReminderList = ({ onBrowse }: ReminderListProps): ReactElement => {
               message={t('reminders.limit', { count: MAX_SCHEDULED_COUNT })}
             />
           )}
-          {services.notifications?.needsExactAlarmAccess && (
-            <Hint hintId="exactAlarms" text={t('reminders.exactAlarms')} />
-          )}
+          <ExactAlarmHint />
         </View>
       }
       renderItem={({ item }) => <ReminderCard reminder={item} />}
