@@ -18,23 +18,25 @@ export const persistPreference = <State>(
   store: StoreApi<State>,
   selectValue: (state: State) => unknown = (state) => state,
 ): Unsubscribe => {
-  let writtenJson = JSON.stringify(selectValue(store.getState()));
+  // The value that storage holds once the queued writes have run. It is null after a failed write.
+  let queuedJson: string | null = JSON.stringify(selectValue(store.getState()));
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const flush = (): void => {
     clearTimeout(timer);
     timer = undefined;
     const value = selectValue(store.getState());
-    if (JSON.stringify(value) === writtenJson) return;
-    preferenceRepository.writePreference(key, value).then(
-      () => (writtenJson = JSON.stringify(value)),
-      () =>
-        showToast({
-          kind: 'error',
-          title: t('common.failure.saveTitle'),
-          message: t('common.failure.saveMessage'),
-        }),
-    );
+    const json = JSON.stringify(value);
+    if (json === queuedJson) return;
+    queuedJson = json;
+    preferenceRepository.writePreference(key, value).catch(() => {
+      queuedJson = null;
+      showToast({
+        kind: 'error',
+        title: t('common.failure.saveTitle'),
+        message: t('common.failure.saveMessage'),
+      });
+    });
   };
 
   const unsubscribeFromStore = store.subscribe(() => (timer ??= setTimeout(flush, WRITE_DELAY_MS)));
