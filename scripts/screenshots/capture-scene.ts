@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Page, Request } from 'playwright-core';
 
 import type { Scene } from './scene';
 
@@ -24,6 +24,8 @@ export const DEVICES: Record<string, Device> = {
 const DEFAULT_NOW = '2027-05-19T10:20:00Z';
 const FIRST_BUNDLE_TIMEOUT_MS = 400_000;
 const MAP_TIMEOUT_MS = 60_000;
+const NETWORK_TIMEOUT_MS = 15_000;
+const QUIET_DURATION_MS = 1200;
 const SETTLE_DURATION_MS = 1500;
 
 /** Notices from the software GPU and from libraries' own code, which the app cannot act on. */
@@ -35,11 +37,31 @@ const dismissHints = async (page: Page): Promise<void> => {
   while (await button.isVisible()) await button.dispatchEvent('click');
 };
 
+/** Returns a function that resolves once no request has been in flight for QUIET_DURATION_MS. */
+const watchNetwork = (page: Page): (() => Promise<void>) => {
+  const pendingRequests = new Set<Request>();
+  let lastActivityMs = Date.now();
+  const finishRequest = (request: Request): void => {
+    pendingRequests.delete(request);
+    lastActivityMs = Date.now();
+  };
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', finishRequest);
+  page.on('requestfailed', finishRequest);
+
+  return async () => {
+    const deadlineMs = Date.now() + NETWORK_TIMEOUT_MS;
+    const checkIsQuiet = (): boolean =>
+      pendingRequests.size === 0 && Date.now() - lastActivityMs >= QUIET_DURATION_MS;
+    // A scene may stall a request on purpose, so the deadline is not an error.
+    while (!checkIsQuiet() && Date.now() < deadlineMs) await page.waitForTimeout(100);
+  };
+};
+
 const waitForMap = async (page: Page): Promise<void> => {
   const options = { timeout: MAP_TIMEOUT_MS };
   if (await page.locator('.web-map').last().isVisible())
     await page.locator('.web-map canvas').last().waitFor(options);
-  await page.waitForLoadState('networkidle');
   await page
     .getByLabel('Loading the map')
     .last()
@@ -87,6 +109,7 @@ export const captureScene = async (
     colorScheme: 'dark',
   });
   const page = await context.newPage();
+  const waitForNetwork = watchNetwork(page);
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.message));
   page.on(
@@ -103,9 +126,11 @@ export const captureScene = async (
     if (device.textScale) await applyTextScale(page, device.textScale);
     await page.getByRole('button').first().waitFor({ timeout: 90_000 });
     await waitForMap(page);
+    await waitForNetwork();
     if (!scene.keepsHints) await dismissHints(page);
     await scene.prepare?.(page);
     await page.waitForTimeout(SETTLE_DURATION_MS);
+    await waitForNetwork();
     await waitForMap(page);
   } catch (error) {
     problems.push(String(error));
