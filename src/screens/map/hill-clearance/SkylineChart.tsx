@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { computePosition } from '@/domain/astronomy/position';
+import type { ScreenPoint } from '@/domain/geodesy/map-camera';
 import type { HillClearance } from '@/domain/terrain/hill-clearance';
 import type { DiscBody } from '@/domain/terrain/upper-limb';
 import { HOUR_MS } from '@/domain/time/durations';
@@ -20,7 +21,17 @@ import { FONT_FAMILIES } from '@/theme/typography';
 import { CHART_HEIGHT, createSkylineScale } from './skyline-scale';
 
 const LABEL_PROPS = { fontSize: 11, fontFamily: FONT_FAMILIES.medium };
-const LABEL_OFFSET = 8;
+const LABEL_OFFSET = { x: 20, y: 13 };
+const BASELINE_OFFSET = 4;
+
+/** Moves a label from its hour mark toward the inside of the arc, so that it stays off the path. */
+const getHourLabelPoint = ({ x, y }: ScreenPoint, width: number): ScreenPoint => {
+  const angleRad = Math.atan2(CHART_HEIGHT - y, width / 2 - x);
+  return {
+    x: x + LABEL_OFFSET.x * Math.cos(angleRad),
+    y: y + LABEL_OFFSET.y * Math.sin(angleRad) + BASELINE_OFFSET,
+  };
+};
 
 interface SkylineChartProps {
   body: DiscBody;
@@ -101,16 +112,15 @@ export const SkylineChart = ({ body, clearance }: SkylineChartProps): ReactEleme
         })}
         <G fill={palette.primary}>
           {hourMarks
-            .filter(({ isVisible, y }) => isVisible && y > 2 * LABEL_OFFSET)
-            .map(({ timeMs, x, y }) => (
+            .filter(({ isVisible, y }) => isVisible && y > 0)
+            .map((mark) => (
               <SvgText
-                key={timeMs}
+                key={mark.timeMs}
                 {...LABEL_PROPS}
-                x={x + (x < width / 2 ? LABEL_OFFSET : -LABEL_OFFSET)}
-                y={y + LABEL_OFFSET}
-                textAnchor={x < width / 2 ? 'start' : 'end'}
+                {...getHourLabelPoint(mark, width)}
+                textAnchor="middle"
               >
-                {formatHour(timeMs).replace(' ', '')}
+                {formatHour(mark.timeMs).replace(' ', '')}
               </SvgText>
             ))}
         </G>
