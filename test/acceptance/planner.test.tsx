@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createFakeConnectivity } from '../fakes/fake-connectivity';
 import { longPressMap, openDetails } from '../support/map-screen';
@@ -26,6 +26,12 @@ it('acceptance 6: the sun tab shows "always down" at 78°N on 21 December', asyn
   expect(details.getByText(/always down/)).toBeOnTheScreen();
 });
 
+it('acceptance 7: line of sight in airplane mode says "Needs a connection"', async () => {
+  await renderApp({ services: { connectivity: createFakeConnectivity(false) } });
+  await press('Line of sight', 'switch');
+  expect(within(screen.getByTestId('line-of-sight')).getByText('Needs a connection')).toBeOnTheScreen();
+});
+
 it('acceptance 8: magnetic north changes the bearings by the local declination', async () => {
   // NOAA's WMM2025 test value at 80°S, 120°W on 2025-01-01 is 68.78° east.
   await renderApp({ now: '2025-01-01T00:00Z' });
@@ -39,4 +45,15 @@ it('acceptance 8: magnetic north changes the bearings by the local declination',
   await press('Back');
 
   expect(Math.abs(trueAzimuthDeg - readSunAzimuthDeg() - 68.78)).toBeLessThan(0.11);
+});
+
+it('acceptance 11: the topographic types are disabled with the latitude note at 65°N', async () => {
+  await renderApp();
+  await longPressMap(65, -18);
+
+  await press('Map type and overlays');
+
+  expect(screen.getByRole('radio', { name: 'Terrain' })).toBeDisabled();
+  expect(screen.getByRole('radio', { name: 'Cycling topo' })).toBeDisabled();
+  expect(screen.getByText('Topographic maps cover only 60°N to 47°S.')).toBeOnTheScreen();
 });
