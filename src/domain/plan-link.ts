@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { coordinateParametersSchema } from './geodesy/coordinates';
+import { MAX_NAME_LENGTH } from './locations/location';
+import { truncateCodePoints } from './text/code-points';
 import type { Coordinates } from './types';
 
 /** A pin and a time, as a link carries them. */
@@ -8,8 +10,6 @@ export interface PlanLink extends Coordinates {
   timeMs?: number;
   name?: string;
 }
-
-const MAX_NAME_LENGTH = 80;
 
 const parametersSchema = coordinateParametersSchema.extend({
   time: z.iso.datetime({ offset: true }).optional(),
@@ -32,6 +32,6 @@ export const parsePlanParameters = (parameters: unknown): PlanLink | null => {
     lat: data.lat,
     lon: data.lon,
     timeMs: data.time === undefined ? undefined : Date.parse(data.time),
-    name: data.name ? [...data.name].slice(0, MAX_NAME_LENGTH).join('') : undefined,
+    name: data.name ? truncateCodePoints(data.name, MAX_NAME_LENGTH) : undefined,
   };
 };
