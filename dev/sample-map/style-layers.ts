@@ -106,7 +106,11 @@ export const createLabelLayers = ({
   return [
     createLabelLayer('road_label', 14, { 'symbol-placement': 'line', 'text-size': 10 }),
     { ...createLabelLayer('town', 9, { 'text-padding': 28 }), 'source-layer': 'towns' },
-    createLabelLayer('place_label', 11, { 'text-padding': 20 }),
+    createLabelLayer('place_label', 11, {
+      'text-padding': 20,
+      'text-anchor': 'top',
+      'text-offset': [0, 1.2],
+    }),
     createLabelLayer('mountain_peak_label', 10, {
       'text-field': ['concat', ['get', 'name'], ['case', ['has', 'elevationM'], elevationLine, '']],
       'text-size': 11,

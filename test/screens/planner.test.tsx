@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import * as dayPlan from '@/domain/astronomy/day-plan';
 import { measureGeodesic } from '@/domain/geodesy/geodesic';
@@ -301,5 +301,31 @@ describe('Settings', () => {
     await press('Back');
 
     expect(screen.getByRole('button', { name: /^Shadow \d+ ft$/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a phone on its side', () => {
+  const portraitWindow = Dimensions.get('window');
+  const setWindow = (window) => act(() => Dimensions.set({ window, screen: window }));
+
+  beforeEach(() => setWindow({ ...portraitWindow, width: 844, height: 390 }));
+  afterEach(() => setWindow(portraitWindow));
+
+  it('starts with the day’s events in place of Details', async () => {
+    await renderApp();
+    expect(screen.getByRole('button', { name: /^Sunrise 49°/ })).toHaveTextContent(/04:43/);
+    expect(screen.queryByTestId('details')).toBeNull();
+  });
+
+  it('expands the events into Details', async () => {
+    await renderApp();
+    expect((await openDetails()).getByText('Morning')).toBeOnTheScreen();
+  });
+
+  it('keeps the timeline beside an open panel', async () => {
+    await renderApp();
+    await press('Line of sight', 'switch');
+    await scrubToFraction(0.75);
+    expectTime('18:00');
   });
 });

@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
     name: 'light-pollution-bands',
     prepare: async (page) => {
       await showLightPollution(page);
-      await pressButton(page, /^Estimate at the pin/);
+      await pressButton(page, /Estimate$/);
     },
   },
   { name: 'red-night-mode', path: NIGHT_PATH, prepare: turnScreenRed },

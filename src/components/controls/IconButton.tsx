@@ -9,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 const VARIANT_CLASSES = {
   plain: 'h-11 w-11',
   floating: 'h-11 w-11 border border-raised bg-surface/95',
+  accent: 'h-11 w-11 bg-accent-fill',
   primary: 'h-14 w-14 bg-accent-fill',
 };
 
@@ -17,7 +18,7 @@ export interface IconButtonProps {
   iconSize?: number;
   label: string;
   onPress: () => void;
-  /** `floating` and `primary` are the round buttons that sit over a map or a list. */
+  /** All but `plain` are the round buttons that sit over a map or a list. */
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorToken;
   /** Makes the button a toggle, green while it is on. */

@@ -50,7 +50,13 @@ export const ValueTile = ({
         </View>
       )}
       {detail ? (
-        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.3}
+        >
           {detail}
         </AppText>
       ) : null}

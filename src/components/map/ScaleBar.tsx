@@ -11,8 +11,8 @@ import { useCamera } from './camera-context';
 
 const MAX_WIDTH_PX = 84;
 
-/** On a lower map the bar would cover the pins. */
-const MIN_MAP_HEIGHT_PX = 160;
+/** On a lower map the bar would lie under the controls or cover the pins. */
+const MIN_MAP_HEIGHT_PX = 244;
 
 export const ScaleBar = (): ReactElement | null => {
   const units = useSettingsStore((state) => state.units);

@@ -23,20 +23,12 @@ const renderLayer = (layer: OverlayLayer): ReactElement => {
   return <Layer key={layer.id} id={layer.id} filter={layer.filter} style={toNativeStyle(layer)} />;
 };
 
-export const VectorOverlay = ({
-  id,
-  data,
-  layers,
-  clusterRadiusPx,
-  onPressFeature,
-}: VectorOverlayProps): ReactElement => {
+export const VectorOverlay = ({ id, data, layers, onPressFeature }: VectorOverlayProps): ReactElement => {
   const layerElements = useMemo(() => layers.map(renderLayer), [layers]);
   return (
     <ShapeSource
       id={id}
       shape={data}
-      cluster={clusterRadiusPx !== undefined}
-      clusterRadius={clusterRadiusPx}
       onPress={onPressFeature && (({ features: [feature] }) => feature && onPressFeature(feature))}
     >
       {layerElements}

@@ -6,13 +6,7 @@ import { useWebMap } from './web-map-context';
 
 const HIT_RADIUS_PX = 16;
 
-export const VectorOverlay = ({
-  id,
-  data,
-  layers,
-  clusterRadiusPx,
-  onPressFeature,
-}: VectorOverlayProps): null => {
+export const VectorOverlay = ({ id, data, layers, onPressFeature }: VectorOverlayProps): null => {
   const { map, style } = useWebMap();
   const getData = useEffectEvent(() => data);
 
@@ -30,10 +24,8 @@ export const VectorOverlay = ({
 
   useEffect(() => {
     if (!style.isActive) return undefined;
-    const clusterOptions =
-      clusterRadiusPx === undefined ? {} : { cluster: true, clusterRadius: clusterRadiusPx };
     const listener = (event: MapMouseEvent): void => handleClick(event);
-    map.addSource(id, { type: 'geojson', data: getData(), ...clusterOptions });
+    map.addSource(id, { type: 'geojson', data: getData() });
     layers.forEach((layer) => map.addLayer({ ...layer, source: id }));
     map.on('click', listener);
     return () => {
@@ -42,7 +34,7 @@ export const VectorOverlay = ({
       layers.forEach((layer) => map.removeLayer(layer.id));
       map.removeSource(id);
     };
-  }, [map, style, id, layers, clusterRadiusPx]);
+  }, [map, style, id, layers]);
 
   useEffect(() => {
     if (style.isActive) map.getSource<GeoJSONSource>(id)?.setData(data);

@@ -47,8 +47,6 @@ export interface VectorOverlayProps {
   data: FeatureCollection;
   /** Memoize this list. A new one rebuilds the layers. */
   layers: OverlayLayer[];
-  /** Clusters points within this radius. */
-  clusterRadiusPx?: number;
   onPressFeature?: (feature: Feature) => void;
 }
 
@@ -89,6 +87,7 @@ export interface AnchoredOverlayProps {
 }
 
 export const CENTER_ANCHOR: ScreenPoint = { x: 0.5, y: 0.5 };
+export const TOP_ANCHOR: ScreenPoint = { x: 0.5, y: 0 };
 
 type Corner = [lon: number, lat: number];
 

@@ -21,6 +21,8 @@ export interface SkyContent {
 const STAR_DIAMETERS_PX = [4.4, 3.6, 2.7, 1.9, 1.3, 1];
 const STAR_OPACITIES = [1, 1, 0.95, 0.85, 0.65, 0.45];
 
+/** Stars shrink with a dome below this radius, or they would outshine the Milky Way. */
+const FULL_STAR_FOCAL_LENGTH_PX = 140;
 const POLE_RING_RADIUS_PX = 5.5;
 const LABEL_GAP_PX = 4;
 
@@ -30,8 +32,9 @@ const FOCAL_LENGTH_PER_LABEL_PX = 19;
 const drawStars = (painter: SkyPainter, layout: CatalogLayout): void => {
   'worklet';
   drawLines(painter, layout.figureLineEnds, preparePaint(painter, 'constellation', 0.55, 0.9));
+  const scale = Math.min(1, painter.camera.focalLengthPx / FULL_STAR_FOCAL_LENGTH_PX);
   layout.starsByMagnitude.forEach((points, index) => {
-    const paint = preparePaint(painter, 'primary', STAR_OPACITIES[index]!, STAR_DIAMETERS_PX[index]!);
+    const paint = preparePaint(painter, 'primary', STAR_OPACITIES[index]!, scale * STAR_DIAMETERS_PX[index]!);
     if (points.length > 0) painter.canvas.drawPoints(PointMode.Points, points, paint);
   });
 };

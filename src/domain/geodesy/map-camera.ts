@@ -99,8 +99,8 @@ export const unprojectFromViewport = (
   return { lat, lon: normalizeSignedDeg(lon) };
 };
 
-/** Clears the round buttons at the map's sides. */
-const FIT_MARGIN_PX = 76;
+/** Keeps a pin and the label below it clear of the round buttons at the map's sides. */
+const FIT_MARGIN_PX = 90;
 const MAX_FIT_ZOOM = 16;
 
 /** Returns the north-up camera that shows all points, which must span less than 180° from the first one. */

@@ -1,5 +1,5 @@
 import type { ScreenPoint, ScreenRect } from '../geodesy/map-camera';
-import { doRectsOverlap } from '../math/rect';
+import { reserveRect } from '../math/rect';
 
 const LABEL_HEIGHT_PX = 15;
 
@@ -24,12 +24,10 @@ export const placeLabel = (
     { x: centeredX, y: point.y - gapPx - LABEL_HEIGHT_PX },
   ];
 
+  const area = { x: 0, y: 0, width: size.width, height: size.height };
   for (const { x, y } of corners) {
-    if (x < 0 || y < 0 || x + width > size.width || y + LABEL_HEIGHT_PX > size.height) continue;
     const rect = { x, y, width, height: LABEL_HEIGHT_PX };
-    if (occupiedRects.some((occupied) => doRectsOverlap(rect, occupied))) continue;
-    occupiedRects.push(rect);
-    return rect;
+    if (reserveRect(rect, area, occupiedRects)) return rect;
   }
   return null;
 };

@@ -19,7 +19,7 @@ export const sky = {
   lightPollution: {
     title: 'Light pollution',
     atPin: '%{band} · %{magnitude}',
-    estimate: 'Estimate at the pin',
+    estimate: 'Estimate',
     noData: 'No estimate this near the pole',
     failed: 'The overlay could not be drawn',
     explanation:

@@ -7,8 +7,8 @@ import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { closeMapPanel, useMapViewStore } from '@/stores/map-view.store';
 
 import { MapControls } from './controls/MapControls';
-import { useHasPanelSheet } from './layout/map-panels';
 import { PortraitPanels } from './layout/PortraitPanels';
+import { useHasPanelSheet } from './layout/use-panel-state';
 import { WidePanels } from './layout/WidePanels';
 import { PlannerMap } from './PlannerMap';
 import { useTimeShortcuts } from './use-time-shortcuts';

@@ -13,7 +13,7 @@ import { mainCameraStore } from '@/stores/camera.store';
 import { type MapPanelId, useMapViewStore } from '@/stores/map-view.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
-import { useHasPanelSheet } from './layout/map-panels';
+import { useShowsPlanOverlays } from './layout/use-panel-state';
 import { SubjectOverlay } from './line-of-sight/SubjectOverlay';
 import { LightPollutionOverlay } from './night/LightPollutionOverlay';
 import { useShowsLightPollution } from './night/use-shows-light-pollution';
@@ -40,7 +40,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
   const mapType = useMapType();
   const isNightMode = useSettingsStore((state) => state.isNightMode);
   const showsLightPollution = useShowsLightPollution();
-  const hasPanelSheet = useHasPanelSheet();
+  const showsPlanOverlays = useShowsPlanOverlays();
   const panelId = useMapViewStore((state) => state.panelId);
   const dropPin = (coordinates: Coordinates): void => {
     device.playSelectionHaptic();
@@ -61,7 +61,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       <MyPositionDot />
       {showsLightPollution && <LightPollutionOverlay />}
       <SunlightOverlay />
-      {!hasPanelSheet && panelId !== 'whereToStand' && <PlanOverlays />}
+      {showsPlanOverlays && <PlanOverlays />}
       <SavedLocationMarkers />
       <ObserverTrackOverlay />
       <SubjectOverlay />

@@ -5,10 +5,14 @@ import { IconButton } from '@/components/controls/IconButton';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 
-export const ArButton = (): ReactElement | null =>
+interface ArButtonProps {
+  variant: 'primary' | 'accent';
+}
+
+export const ArButton = ({ variant }: ArButtonProps): ReactElement | null =>
   useServices().ar && (
     <IconButton
-      variant="primary"
+      variant={variant}
       icon="camera-outline"
       label={t('ar.open')}
       onPress={() => router.push('/ar')}

@@ -11,6 +11,7 @@ import { NightModeButton } from '../night/NightModeButton';
 import { NightToggles } from '../night/NightToggles';
 import { useShowsLightPollution } from '../night/use-shows-light-pollution';
 import { PinSunlightChip, SunlightLegend } from '../sunlight/SunlightLegend';
+import { useIsMapCompact } from '../use-is-map-compact';
 import { ArButton } from './ArButton';
 import { CompassButton } from './CompassButton';
 import { ControlGroup } from './ControlGroup';
@@ -21,41 +22,62 @@ import { MyPositionButton } from './MyPositionButton';
 import { PinButtons } from './PinButtons';
 import { ShadowChip } from './ShadowChip';
 
-const PILL_CLASSES = 'top-2 rounded-full border border-raised bg-surface/95';
+const PILL_CLASSES = 'rounded-full border border-raised bg-surface/95';
 
 interface MapControlsProps {
   insets: Insets;
 }
 
-/** The controls that float over the map's clear area. */
+/** The controls that float over the map's clear area. On a low map the round buttons join the side columns. */
 export const MapControls = ({ insets }: MapControlsProps): ReactElement => {
+  const isCompact = useIsMapCompact();
   const isNightMode = useSettingsStore((state) => state.isNightMode);
   const showsLightPollution = useShowsLightPollution();
+  const columnClasses = isCompact ? 'top-1 items-center gap-0.5' : 'top-2';
+  const positionButtons = (
+    <>
+      <CompassButton />
+      <MyPositionButton />
+    </>
+  );
+
   return (
     <View pointerEvents="box-none" className="absolute" style={insets}>
-      <ControlGroup id="chips" className="bottom-14 left-3 items-start">
+      <ControlGroup
+        id="chips"
+        className={isCompact ? 'bottom-0 right-3 items-end' : 'bottom-14 left-3 items-start'}
+      >
         <SunlightLegend />
         {isNightMode ? <NightToggles /> : <ShadowChip />}
       </ControlGroup>
-      <ControlGroup id="pin" className={`left-3 ${PILL_CLASSES}`}>
-        <PinButtons />
+      <ControlGroup id="pin" className={`left-3 ${columnClasses}`}>
+        <View className={PILL_CLASSES}>
+          <PinButtons />
+        </View>
+        {isCompact && positionButtons}
       </ControlGroup>
-      <ControlGroup id="tools" className={`right-3 ${PILL_CLASSES}`}>
-        <MapTypeButton />
-        <NightModeButton />
-        <LineOfSightButton />
+      <ControlGroup id="tools" className={`right-3 ${columnClasses}`}>
+        <View className={PILL_CLASSES}>
+          <MapTypeButton />
+          <NightModeButton />
+          <LineOfSightButton />
+        </View>
+        {isCompact && <ArButton variant="accent" />}
       </ControlGroup>
-      <ControlGroup id="status" className="inset-x-16 top-2 max-w-md gap-1">
-        {showsLightPollution ? <LightPollutionLegend /> : <MapHints />}
-        <MapTypeNotice />
-        <MapStatus />
-        <PinSunlightChip />
+      <ControlGroup id="status" className={`inset-x-16 items-center ${isCompact ? 'top-1' : 'top-2'}`}>
+        <View pointerEvents="box-none" className="w-full max-w-md gap-1">
+          {showsLightPollution ? <LightPollutionLegend /> : <MapHints />}
+          <MapTypeNotice />
+          <MapStatus />
+          <PinSunlightChip />
+        </View>
       </ControlGroup>
-      <ControlGroup id="actions" className="bottom-4 right-3 flex-row items-center gap-2">
-        <CompassButton />
-        <MyPositionButton />
-        <ArButton />
-      </ControlGroup>
+      {!isCompact && (
+        <ControlGroup id="actions" className="bottom-4 right-3 flex-row items-center gap-2">
+          {positionButtons}
+          <ArButton variant="primary" />
+        </ControlGroup>
+      )}
     </View>
   );
 };

@@ -4,18 +4,14 @@ import { ActionButton } from '@/components/controls/ActionButton';
 import { Chip } from '@/components/controls/Chip';
 import { HeightField } from '@/components/forms/HeightField';
 import { ModalSheet } from '@/components/layout/ModalSheet';
-import { useCamera } from '@/components/map/camera-context';
-import { getClearArea } from '@/domain/geodesy/map-camera';
 import { OBJECT_HEIGHT_LIMITS_M } from '@/domain/settings';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
 import { updateSettings, useSettingsStore } from '@/stores/settings.store';
 import { useSunlightStore } from '@/stores/sunlight.store';
 
+import { useIsMapCompact } from '../use-is-map-compact';
 import { useShadow } from '../use-shadow';
-
-/** On a smaller map the full label would cover the compass ring. */
-const MIN_MAP_HEIGHT_FOR_TITLE = 320;
 
 /** Shows the shadow's length, and opens the editor of the object's height. */
 export const ShadowChip = (): ReactElement => {
@@ -24,7 +20,7 @@ export const ShadowChip = (): ReactElement => {
   const objectHeightM = useSettingsStore((state) => state.shadowObjectHeightM);
   // The sunlight overlay's legend takes this chip's place.
   const isSunlightShown = useSunlightStore((state) => state.isEnabled);
-  const isMapSmall = useCamera((state) => getClearArea(state.viewport).height < MIN_MAP_HEIGHT_FOR_TITLE);
+  const isCompact = useIsMapCompact();
   const [isEditing, setIsEditing] = useState(false);
   const closeEditor = (): void => setIsEditing(false);
 
@@ -35,7 +31,7 @@ export const ShadowChip = (): ReactElement => {
           variant="floating"
           icon="box-shadow"
           label={
-            isMapSmall
+            isCompact
               ? formatDistance(shadow.lengthM)
               : t('map.shadow.chip', { length: formatDistance(shadow.lengthM) })
           }

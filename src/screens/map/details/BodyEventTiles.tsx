@@ -11,10 +11,13 @@ import { findNextHorizonEvent } from '@/domain/astronomy/body-events';
 import type { Body, TimedPosition } from '@/domain/types';
 import { formatAngle, formatCompassPoint } from '@/helpers/format-angle';
 import { useDayPlan } from '@/hooks/use-day-plan';
+import { useElementSize } from '@/hooks/use-element-size';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useObserver } from '@/hooks/use-observer';
 import { t } from '@/i18n';
 import { EVENT_COLORS } from '@/theme/astronomy-colors';
+
+const MIN_WIDTH_FOR_COMPASS_POINTS = 330;
 
 interface AbsentEventRowProps {
   body: Body;
@@ -52,12 +55,19 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
   const { formatTime, formatAzimuth } = useFormatter();
   const { horizonState, rises, sets, transits } = useDayPlan()[body];
 
+  const [{ width }, handleLayout] = useElementSize({ width: MIN_WIDTH_FOR_COMPASS_POINTS, height: 0 });
+
+  const describeDirection = (azimuthDeg: number): string =>
+    width < MIN_WIDTH_FOR_COMPASS_POINTS
+      ? formatAzimuth(azimuthDeg)
+      : `${formatAzimuth(azimuthDeg)} ${formatCompassPoint(azimuthDeg)}`;
+
   const describeHorizonEvent = (kind: 'rise' | 'set', { timeMs, azimuthDeg }: TimedPosition) => ({
     timeMs,
     label: t(`astronomy.${kind}.${body}`),
     labelColor: EVENT_COLORS[body][kind],
     reminderKind: `${body}${kind === 'rise' ? 'Rise' : 'Set'}` as const,
-    detail: `${formatAzimuth(azimuthDeg)} ${formatCompassPoint(azimuthDeg)}`,
+    detail: describeDirection(azimuthDeg),
   });
   const tiles = [
     ...rises.map((rise) => describeHorizonEvent('rise', rise)),
@@ -84,7 +94,7 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
           />
         </ListCard>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2" onLayout={handleLayout}>
         {tiles.map(({ timeMs, reminderKind, ...tile }, index) => (
           <View key={index} className="min-w-20 flex-1 flex-row">
             <ValueTile

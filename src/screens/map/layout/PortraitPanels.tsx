@@ -11,7 +11,7 @@ import type { PanelsProps } from './panels-props';
 import { PanelSheet } from './PanelSheet';
 import { TimelineSheet } from './TimelineSheet';
 
-const SHEET_GAP = 8;
+const SHEET_GAP = 4;
 
 export const PortraitPanels = ({ onInsetsChange }: PanelsProps): ReactElement => {
   const safeArea = useSafeAreaInsets();

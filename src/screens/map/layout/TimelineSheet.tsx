@@ -88,7 +88,7 @@ export const TimelineSheet = ({
           }
         >
           <Timeline />
-          {hasSummary && !isExpanded && <EventSummary />}
+          {hasSummary && !isExpanded && <EventSummary layout="row" />}
         </View>
         {isExpanded && (
           <View className="px-4 pb-6 pt-1">

@@ -13,7 +13,7 @@ import { t } from '@/i18n';
 import type { CameraState } from '@/stores/camera.store';
 import { type Palette, parseHexColor } from '@/theme/palette';
 
-import { useRestingBounds } from '../sunlight/use-resting-bounds';
+import { useRestingBounds } from '../use-resting-bounds';
 import { SKY_BAND_COLORS } from './sky-band-colors';
 
 const WORLD_BOUNDS: BoundingBox = [-180, SOUTH_LIMIT_DEG, 180, NORTH_LIMIT_DEG];

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { RedScreenButton } from '@/components/sky/RedScreenButton';
 import { t } from '@/i18n';
 
-import { useIsMapCompact } from './use-is-map-compact';
+import { useIsMapCompact } from '../use-is-map-compact';
 import { useShowsLightPollution } from './use-shows-light-pollution';
 
 export const NightToggles = (): ReactElement => {
@@ -15,7 +15,7 @@ export const NightToggles = (): ReactElement => {
   const isCompact = useIsMapCompact();
   const toggle = { label: t('sky.lightPollution.title'), onPress: () => setLightPollution(!isOn) };
   return (
-    <View pointerEvents="box-none" className={isCompact ? 'flex-row gap-1.5' : 'items-start'}>
+    <View pointerEvents="box-none" className={isCompact ? 'flex-row gap-0.5' : 'items-start'}>
       <RedScreenButton />
       {isCompact ? (
         <IconButton {...toggle} variant="floating" icon="city-variant-outline" isActive={isOn} />

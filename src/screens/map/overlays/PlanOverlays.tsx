@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useSettingsStore } from '@/stores/settings.store';
 
+import { EventLabels } from '../labels/EventLabels';
 import { SkyDome } from '../night/SkyDome';
 import { useMapBodies } from '../use-map-bodies';
 import { BodyLine } from './BodyLine';
 import { CompassRing } from './CompassRing';
-import { EventLabels } from './EventLabels';
 import { EventLines } from './EventLines';
 import { ShadowLine } from './ShadowLine';
 

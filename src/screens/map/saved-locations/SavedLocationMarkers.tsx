@@ -9,14 +9,16 @@ import { MAX_CLUSTER_ZOOM } from '@/domain/locations/cluster-locations';
 import { usePalette } from '@/hooks/use-palette';
 import { usePinLocation } from '@/hooks/use-pin-location';
 import { useServices } from '@/hooks/use-services';
+import { useMapViewStore } from '@/stores/map-view.store';
 
+import { ClusterCount } from './ClusterCount';
+import { LocationNames } from './LocationNames';
 import {
   createMarkerFeatures,
   createMarkerLayers,
   MARKERS_OVERLAY_ID,
-  selectLabeledClusters,
+  selectNearestClusters,
 } from './marker-shapes';
-import { MarkerLabel } from './MarkerLabel';
 import { useLocationClusters } from './use-location-clusters';
 
 const MIN_ZOOM_STEP = 1;
@@ -30,7 +32,10 @@ export const SavedLocationMarkers = (): ReactElement => {
   const clusters = useLocationClusters();
   const features = useMemo(() => createMarkerFeatures(clusters), [clusters]);
   const layers = useMemo(() => createMarkerLayers(palette), [palette]);
-  const labeledClusters = useMemo(() => selectLabeledClusters(clusters), [clusters]);
+  const nearestClusters = useMemo(() => selectNearestClusters(clusters), [clusters]);
+  // The observer track's own labels take the place of the names.
+  const showsTrack = useMapViewStore((state) => state.panelId === 'whereToStand');
+  const hasNames = !showsTrack && nearestClusters.some(({ members }) => members.length === 1);
 
   const handlePress = ({ properties }: Feature): void => {
     const members = clusters.find((cluster) => cluster.members[0].id === properties?.locationId)?.members;
@@ -50,12 +55,12 @@ export const SavedLocationMarkers = (): ReactElement => {
   return (
     <>
       <VectorOverlay id={MARKERS_OVERLAY_ID} data={features} layers={layers} onPressFeature={handlePress} />
-      {labeledClusters
-        // The top bar already names the location under the pin.
-        .filter(({ members }) => members.length > 1 || members[0] !== pinLocation)
+      {nearestClusters
+        .filter(({ members }) => members.length > 1)
         .map(({ members }) => (
-          <MarkerLabel key={members[0].id} location={members[0]} count={members.length} />
+          <ClusterCount key={members[0].id} coordinates={members[0]} count={members.length} />
         ))}
+      {hasNames && <LocationNames clusters={nearestClusters} />}
     </>
   );
 };

@@ -8,8 +8,7 @@ import type { Palette } from '@/theme/palette';
 export const MARKERS_OVERLAY_ID = 'saved-locations';
 
 /** Each label is a native view, and the map takes about 100 of those in all. */
-const MAX_LABEL_COUNT = 48;
-export const NAME_WIDTH_PX = 120;
+const MAX_LABEL_COUNT = 64;
 
 export const createMarkerFeatures = (clusters: LocationCluster[]): FeatureCollection => ({
   type: 'FeatureCollection',
@@ -33,19 +32,8 @@ export const createMarkerLayers = (palette: Palette): OverlayLayer[] => [
   },
 ];
 
-/** Returns the clusters nearest the center that get a label. A name needs room on every side. */
-export const selectLabeledClusters = (clusters: LocationCluster[]): LocationCluster[] => {
-  const nearest = clusters
-    .map((cluster) => ({ cluster, distancePx: Math.hypot(cluster.xPx, cluster.yPx) }))
-    .sort((first, second) => first.distancePx - second.distancePx)
-    .slice(0, 2 * MAX_LABEL_COUNT)
-    .map(({ cluster }) => cluster);
-  const hasRoomForName = (cluster: LocationCluster): boolean =>
-    nearest.every(
-      (other) =>
-        other === cluster || Math.hypot(other.xPx - cluster.xPx, other.yPx - cluster.yPx) >= NAME_WIDTH_PX,
-    );
-  return nearest
-    .filter((cluster) => cluster.members.length > 1 || hasRoomForName(cluster))
+/** Returns the clusters that may get a count or a name, nearest the center first. */
+export const selectNearestClusters = (clusters: LocationCluster[]): LocationCluster[] =>
+  [...clusters]
+    .sort((first, second) => Math.hypot(first.xPx, first.yPx) - Math.hypot(second.xPx, second.yPx))
     .slice(0, MAX_LABEL_COUNT);
-};

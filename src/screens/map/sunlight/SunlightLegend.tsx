@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/controls/AppText';
 import { Chip } from '@/components/controls/Chip';
+import { ColorDot } from '@/components/controls/ColorDot';
 import { containsTime } from '@/domain/time/time-range';
 import { describeTerrainStatus } from '@/helpers/describe-terrain-status';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -9,6 +11,7 @@ import { useHillClearance } from '@/hooks/use-hill-clearance';
 import { t } from '@/i18n';
 import { useSunlightStore } from '@/stores/sunlight.store';
 import { useTimeStore } from '@/stores/time.store';
+import type { ColorToken } from '@/theme/palette';
 
 const PinSunlightState = (): ReactElement | null => {
   const { formatTime } = useFormatter();
@@ -35,6 +38,15 @@ export const PinSunlightChip = (): ReactElement | null =>
     </View>
   ) : null;
 
+const LegendEntry = ({ color, label }: { color: ColorToken; label: string }): ReactElement => (
+  <View className="flex-row items-center gap-1.5">
+    <ColorDot color={color} />
+    <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+      {label}
+    </AppText>
+  </View>
+);
+
 export const SunlightLegend = (): ReactElement | null => {
   const isEnabled = useSunlightStore((state) => state.isEnabled);
   const status = useSunlightStore((state) => state.status);
@@ -43,9 +55,9 @@ export const SunlightLegend = (): ReactElement | null => {
   const renderKey = (): ReactElement => {
     if (status === 'ready') {
       return (
-        <View className="flex-row gap-1">
-          <Chip variant="floating" dotColor="sun" label={t('terrain.sunlight.lit')} />
-          <Chip variant="floating" dotColor="bandCivil" label={t('terrain.sunlight.shaded')} />
+        <View className="min-h-7 flex-row items-center gap-3 rounded-full border border-raised bg-surface/95 px-2.5">
+          <LegendEntry color="sun" label={t('terrain.sunlight.lit')} />
+          <LegendEntry color="bandCivil" label={t('terrain.sunlight.shaded')} />
         </View>
       );
     }

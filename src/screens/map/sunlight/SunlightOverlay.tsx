@@ -15,7 +15,7 @@ import { type SunlightStatus, useSunlightStore } from '@/stores/sunlight.store';
 import { useTimeStore } from '@/stores/time.store';
 import type { Palette } from '@/theme/palette';
 
-import { useRestingBounds } from './use-resting-bounds';
+import { useRestingBounds } from '../use-resting-bounds';
 
 /** Further out, one cell is wider than most valleys. */
 const MIN_ZOOM = 8;

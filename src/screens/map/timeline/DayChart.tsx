@@ -12,6 +12,8 @@ import { LightBands } from './LightBands';
 import { CHART_HEIGHT, getAltitudeY, getHourTicksMs, getTimeX, HORIZON_Y } from './timeline-scale';
 import type { TimelineSource } from './timeline-source';
 
+const MIN_WIDTH_FOR_THREE_HOUR_TICKS = 280;
+
 interface DayChartProps {
   source: TimelineSource;
   width: number;
@@ -71,19 +73,21 @@ export const DayChart = ({ source: { bodies, plan, night }, width }: DayChartPro
         </Svg>
       </View>
       <Svg width={width} height={20}>
-        {getHourTicksMs(plan.range, timeZoneId, 3).map((timeMs) => (
-          <SvgText
-            key={timeMs}
-            x={getX(timeMs)}
-            y={16}
-            textAnchor="middle"
-            fontSize={11}
-            fontFamily={FONT_FAMILIES.medium}
-            fill={palette.secondary}
-          >
-            {formatHour(timeMs).replace(' ', '')}
-          </SvgText>
-        ))}
+        {getHourTicksMs(plan.range, timeZoneId, width < MIN_WIDTH_FOR_THREE_HOUR_TICKS ? 6 : 3).map(
+          (timeMs) => (
+            <SvgText
+              key={timeMs}
+              x={getX(timeMs)}
+              y={16}
+              textAnchor="middle"
+              fontSize={11}
+              fontFamily={FONT_FAMILIES.medium}
+              fill={palette.secondary}
+            >
+              {formatHour(timeMs).replace(' ', '')}
+            </SvgText>
+          ),
+        )}
       </Svg>
     </View>
   );

@@ -3,32 +3,23 @@ import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/use-formatter';
 
-import { useHorizonEvents } from '../use-map-bodies';
-import { NightWindows } from './NightWindows';
+import { listSummaryEntries } from './summary-entries';
 import { SummaryItem } from './SummaryItem';
 import { usePinTimelineSource } from './timeline-source';
 
-/** The day's rises and sets in one row. At night: the galactic center's rise, then its windows. */
-export const EventSummary = (): ReactElement => {
-  const { formatTime, formatAzimuth } = useFormatter();
-  const { night } = usePinTimelineSource();
-  const events = useHorizonEvents();
-  return (
-    <View className="flex-row justify-between gap-1">
-      {(night ? events.slice(0, 1) : events).map(({ key, position, ...event }) => (
-        <SummaryItem
-          key={key}
-          {...event}
-          value={
-            position && {
-              text: formatTime(position.timeMs),
-              timeMs: position.timeMs,
-              note: formatAzimuth(position.azimuthDeg, 0),
-            }
-          }
-        />
-      ))}
-      {night && <NightWindows night={night} />}
-    </View>
-  );
+const LAYOUT_CLASSES = {
+  row: { list: 'flex-row justify-between gap-1', item: 'shrink' },
+  grid: { list: 'flex-row flex-wrap', item: 'w-1/2' },
 };
+
+interface EventSummaryProps {
+  layout: keyof typeof LAYOUT_CLASSES;
+}
+
+export const EventSummary = ({ layout }: EventSummaryProps): ReactElement => (
+  <View className={LAYOUT_CLASSES[layout].list}>
+    {listSummaryEntries(usePinTimelineSource(), useFormatter()).map((entry, index) => (
+      <SummaryItem key={index} {...entry} className={LAYOUT_CLASSES[layout].item} />
+    ))}
+  </View>
+);

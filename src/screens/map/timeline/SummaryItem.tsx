@@ -4,23 +4,25 @@ import { Pressable } from 'react-native';
 import { selectTime } from '@/actions/time';
 import { AppText } from '@/components/controls/AppText';
 import { Quantity } from '@/components/controls/Quantity';
-import type { ColorToken } from '@/theme/palette';
 
-interface SummaryItemProps {
-  label: string;
-  color: ColorToken;
-  /** `note` follows the label, and a tap selects `timeMs`. */
-  value: { text: string; timeMs: number; note?: string } | null;
-  /** Shown when `value` is null. */
-  absenceText: string;
+import type { SummaryEntry } from './summary-entries';
+
+interface SummaryItemProps extends SummaryEntry {
+  className: string;
 }
 
-export const SummaryItem = ({ label, color, value, absenceText }: SummaryItemProps): ReactElement => (
+export const SummaryItem = ({
+  label,
+  color,
+  value,
+  absenceText,
+  className,
+}: SummaryItemProps): ReactElement => (
   <Pressable
     role="button"
     disabled={!value}
     onPress={() => value && selectTime(value.timeMs)}
-    className="min-h-11 shrink justify-center active:opacity-60"
+    className={`min-h-11 justify-center active:opacity-60 ${className}`}
   >
     <AppText variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
       {label}

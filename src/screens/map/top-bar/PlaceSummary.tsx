@@ -30,7 +30,13 @@ export const PlaceSummary = (): ReactElement => {
       <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {usePinName()}
       </AppText>
-      <AppText variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="caption"
+        color="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
         {`${elevationM === null ? MISSING_VALUE : formatHeight(elevationM)} · ${timeZone}`}
       </AppText>
     </View>

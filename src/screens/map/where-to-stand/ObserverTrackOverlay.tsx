@@ -1,26 +1,16 @@
 import type { Feature } from 'geojson';
 import { type ReactElement, useMemo } from 'react';
-import { Pressable, View } from 'react-native';
 
-import { selectTrackPoint } from '@/actions/find';
-import { AppText } from '@/components/controls/AppText';
-import { AnchoredOverlay } from '@/components/map/AnchoredOverlay';
-import { useCamera } from '@/components/map/camera-context';
 import { createFeatureCollection } from '@/components/map/geodesic-line';
 import type { OverlayLayer } from '@/components/map/map-props';
 import { VectorOverlay } from '@/components/map/VectorOverlay';
 import { toLonLat } from '@/domain/geodesy/coordinates';
 import { normalizeSignedDeg } from '@/domain/math/angles';
 import type { ObserverTrack, TrackPoint } from '@/domain/shot/observer-track';
-import { useFormatter } from '@/hooks/use-formatter';
 import { usePalette } from '@/hooks/use-palette';
-import { t } from '@/i18n';
 import { useObserverTrackStore } from '@/stores/observer-track.store';
-import { usePinStore } from '@/stores/pin.store';
 
-import { chooseLabeledPoints } from './track-labels';
-
-const TOP_ANCHOR = { x: 0.5, y: 0 };
+import { TrackLabels } from './TrackLabels';
 
 const createLayers = (color: string, casingColor: string): OverlayLayer[] => [
   {
@@ -58,30 +48,6 @@ const toPointFeature = (point: TrackPoint): Feature => ({
   properties: {},
   geometry: { type: 'Point', coordinates: toLonLat(point) },
 });
-
-const TrackLabels = ({ points }: { points: TrackPoint[] }): ReactElement[] => {
-  const { formatTime } = useFormatter();
-  const pin = usePinStore((state) => state.primary);
-  const subject = usePinStore((state) => state.secondary);
-  const zoom = useCamera((state) => Math.floor(state.camera.zoom * 4) / 4);
-  return chooseLabeledPoints(points, pin, subject ?? pin, zoom).map((point) => (
-    <AnchoredOverlay key={point.timeMs} coordinates={point} anchor={TOP_ANCHOR} interaction="press">
-      <Pressable
-        collapsable={false}
-        role="button"
-        aria-label={t('shot.stand.point', { time: formatTime(point.timeMs) })}
-        onPress={() => selectTrackPoint(point)}
-        className="min-h-11 pt-1.5 active:opacity-60"
-      >
-        <View className="rounded-full border border-raised bg-surface/95 px-2 py-0.5">
-          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {formatTime(point.timeMs)}
-          </AppText>
-        </View>
-      </Pressable>
-    </AnchoredOverlay>
-  ));
-};
 
 const createTrackFeatures = (observerTrack: ObserverTrack): Feature[] => [
   ...observerTrack.filter((points) => points.length > 1).map(toLineFeature),

@@ -1,13 +1,15 @@
 import { ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { computeDestination } from '@/domain/geodesy/geodesic';
 import { mainCameraStore } from '@/stores/camera.store';
 import { usePinStore } from '@/stores/pin.store';
 
-import { getMarkerPositions, seedLocations } from '../../../../test/support/locations';
-import { getOverlayFeatures } from '../../../../test/support/map-screen';
-import { advanceTime, navigate, press, renderApp, typeText } from '../../../../test/support/render-app';
+import { getMarkerPositions, seedLocations } from '../support/locations';
+import { getOverlayFeatures } from '../support/map-screen';
+import { advanceTime, navigate, press, renderApp, typeText } from '../support/render-app';
 
+const LONDON = { lat: 51.5, lon: -0.13 };
 const TARN = { name: 'Tarn', lat: 54.45, lon: -3.2 };
 const FOEHRE = { name: 'Große Föhre', lat: 47.4456, lon: 11.0123 };
 
@@ -31,6 +33,21 @@ describe('the map', () => {
     await pressFirstMarker();
     expect(screen.getByRole('button', { name: 'Edit this saved location' })).toBeOnTheScreen();
     expect(screen.getByText('Tarn')).toBeOnTheScreen();
+  });
+
+  const seedNearPin = async (bearingDeg, distanceM) => {
+    const { services } = await renderApp();
+    await seedLocations(services, { name: 'Bridge', ...computeDestination(LONDON, bearingDeg, distanceM) });
+  };
+
+  it('labels a marker with its name', async () => {
+    await seedNearPin(180, 400);
+    expect(screen.getByText('Bridge')).toBeOnTheScreen();
+  });
+
+  it('leaves out a name that the pin would cover', async () => {
+    await seedNearPin(0, 300);
+    expect(screen.queryByText('Bridge')).toBeNull();
   });
 
   it('zooms in on a pressed cluster', async () => {

@@ -1,8 +1,8 @@
 import { useCamera } from '@/components/map/camera-context';
 import { getClearArea } from '@/domain/geodesy/map-camera';
 
-const MIN_REGULAR_HEIGHT_PX = 260;
+const MIN_REGULAR_HEIGHT_PX = 320;
 
-/** Returns whether the map is so low that full-size controls would cover the dome or the pin. */
+/** Returns whether the map is so low that a row of controls would cover the ring or the dome. */
 export const useIsMapCompact = (): boolean =>
   useCamera(({ viewport }) => getClearArea(viewport).height < MIN_REGULAR_HEIGHT_PX);

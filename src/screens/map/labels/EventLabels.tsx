@@ -10,30 +10,18 @@ import { computeDestination } from '@/domain/geodesy/geodesic';
 import { computeMetersPerPixel } from '@/domain/geodesy/map-camera';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePalette } from '@/hooks/use-palette';
-import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
-import { useMapViewStore } from '@/stores/map-view.store';
-import { usePinStore } from '@/stores/pin.store';
 
-import { useHorizonEvents } from '../use-map-bodies';
-import { layOutLabels } from './label-layout';
+import { layOutEventLabels } from './event-label-layout';
+import { useEventLabels } from './use-event-labels';
 
 /** The time of each rise and set, on its line. A tap selects that time. */
 export const EventLabels = (): ReactElement => {
   const palette = usePalette();
   const { formatTime } = useFormatter();
-  const labelWidthPx = useServices().device.uses24HourClock ? 52 : 72;
-  const pin = usePinStore((state) => state.primary);
-  const controlRects = Object.values(useMapViewStore((state) => state.controlRects));
-  const events = useHorizonEvents().flatMap(({ position, ...event }) =>
-    position ? [{ ...event, ...position }] : [],
-  );
-  const azimuthsDeg = events.map(({ azimuthDeg }) => azimuthDeg);
-  const radiiPx = useCamera(
-    useShallow(({ camera, viewport }) =>
-      layOutLabels({ pin, azimuthsDeg, labelWidthPx, camera, viewport, controlRects }),
-    ),
-  );
+  const { events, layoutInput } = useEventLabels();
+  const { pin, labelWidthPx } = layoutInput;
+  const radiiPx = useCamera(useShallow((frame) => layOutEventLabels(frame, layoutInput).radiiPx));
   const metersPerPixel = useCamera(({ camera }) => computeMetersPerPixel(pin.lat, camera.zoom));
 
   return (
