@@ -6,7 +6,7 @@ import { useLocationsStore } from '@/stores/locations.store';
 import { openMap } from './navigation';
 import { goToPlace, movePin } from './pin';
 
-// Neither action gives the pin a place name: the top bar reads it from the list, so it follows edits.
+// No action here gives the pin a place name: the top bar reads it from the list, so it follows edits.
 
 /** For a press on a marker. Like any gesture on the map, it leaves a locked pin where it is. */
 export const movePinToLocation = (location: Location): void => {
@@ -14,9 +14,13 @@ export const movePinToLocation = (location: Location): void => {
   movePin(location);
 };
 
-export const showLocationOnMap = (location: Location): void => {
+export const goToLocation = (location: Location): void => {
   useLocationsStore.setState({ selectedLocationId: location.id });
   goToPlace(location);
+};
+
+export const showLocationOnMap = (location: Location): void => {
+  goToLocation(location);
   openMap();
 };
 

@@ -6,8 +6,8 @@ import type { Unsubscribe } from '@/services/device.service';
 import type { Services } from '@/services/services';
 import { type RecentSearch, useRecentSearchesStore } from '@/stores/recent-searches.store';
 
-import { showLocationOnMap } from './location-navigation';
-import { openMap } from './navigation';
+import { goToLocation } from './location-navigation';
+import { goBack } from './navigation';
 import { persistPreference } from './persist-preference';
 import { goToPlace } from './pin';
 
@@ -24,16 +24,17 @@ const addRecentSearch = ({ name, lat, lon }: RecentSearch): void =>
 
 export const clearRecentSearches = (): void => useRecentSearchesStore.setState({ recentSearches: [] });
 
-/** Records the result as a recent search and shows it on the map. */
+/** Records the result as a recent search, moves the pin there, and returns to the screen that opened Search. */
 export const openSearchResult = (result: RecentSearch): void => {
   addRecentSearch(result);
   goToPlace(result, result.name);
-  openMap();
+  goBack();
 };
 
 export const openSavedSearchResult = (location: Location): void => {
   addRecentSearch(location);
-  showLocationOnMap(location);
+  goToLocation(location);
+  goBack();
 };
 
 export const startRecentSearches = async (

@@ -65,18 +65,18 @@ export const startReminders = async (
   ]);
   useRemindersStore.setState({ storedReminders: await reminderRepository.listReminders() });
 
-  const reconcile = (): void => void reconcileReminders(services);
-  reconcile();
+  const requestReconciliation = (): void => void reconcileReminders(services);
+  requestReconciliation();
   const subscriptions = [
     device.subscribeToForeground((isForeground) => {
-      if (isForeground) reconcile();
+      if (isForeground) requestReconciliation();
     }),
     useLocationsStore.subscribe((state, previous) => {
-      if (state.locations !== previous.locations) reconcile();
+      if (state.locations !== previous.locations) requestReconciliation();
     }),
     useSettingsStore.subscribe((state, previous) => {
       if (state.observerHeightM !== previous.observerHeightM || state.refraction !== previous.refraction)
-        reconcile();
+        requestReconciliation();
     }),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());

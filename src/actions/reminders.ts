@@ -46,7 +46,10 @@ export const addReminder = async (
 ): Promise<ReminderFailure | null> => {
   if (computeTriggerTimeMs(event.timeMs, draft.leadMinutes) <= Date.now()) return 'leadTimePassed';
   try {
-    if (!(await services.notifications?.requestPermission())) return 'permissionDenied';
+    if (!(await services.notifications?.requestPermission())) {
+      useRemindersStore.setState({ scheduleStatus: 'permissionDenied' });
+      return 'permissionDenied';
+    }
     await storeReminder(services, {
       ...draft,
       id: services.createUuid(),

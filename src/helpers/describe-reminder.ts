@@ -1,15 +1,27 @@
 import { findEclipseAtTime } from '@/domain/eclipse/catalog';
 import { createPlanPath } from '@/domain/plan-link';
 import type { LocalNotification } from '@/domain/reminders/plan-schedule';
-import { computeTriggerTimeMs, type ReminderEvent, type ResolvedReminder } from '@/domain/reminders/reminder';
+import {
+  computeTriggerTimeMs,
+  EVENT_TYPES,
+  type ReminderEvent,
+  type ResolvedReminder,
+} from '@/domain/reminders/reminder';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 import { t } from '@/i18n';
 
 import { createTimeFormatter, formatDuration, formatUtcOffset } from './format-time';
 
 export const describeEvent = ({ kind, timeMs }: ReminderEvent): string => {
-  const eclipse = kind === 'eclipse' && findEclipseAtTime(timeMs);
+  const eclipse = EVENT_TYPES[kind] === 'eclipse' && findEclipseAtTime(timeMs);
   return t(eclipse ? `eclipse.title.${eclipse.type}` : `events.kind.${kind}`);
+};
+
+/** Like describeEvent, and names the instant of an eclipse: "Total solar eclipse starts". */
+export const describeEventInstant = (event: ReminderEvent): string => {
+  const { kind } = event;
+  const name = describeEvent(event);
+  return kind === 'eclipse' || kind === 'eclipseStart' ? t(`reminders.instant.${kind}`, { name }) : name;
 };
 
 const formatLead = (leadMinutes: number): string => {
@@ -38,13 +50,11 @@ export const createReminderNotification = (
   uses24HourClock: boolean,
 ): LocalNotification => {
   const { leadMinutes, notificationId } = reminder.stored;
-  const name = describeEvent(reminder);
-  const event = reminder.kind === 'eclipse' ? t('reminders.eclipseMaximum', { name }) : name;
   return {
     id: notificationId,
     triggerTimeMs: computeTriggerTimeMs(reminder.timeMs, leadMinutes),
     title: t(leadMinutes === 0 ? 'reminders.notification.now' : 'reminders.notification.upcoming', {
-      event,
+      event: describeEventInstant(reminder),
       lead: formatLead(leadMinutes),
     }),
     body: describeTimeAndPlace(reminder, uses24HourClock),

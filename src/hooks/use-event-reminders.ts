@@ -5,10 +5,12 @@ import { isReminderForEvent } from '@/domain/reminders/resolve-reminder';
 import { usePinStore } from '@/stores/pin.store';
 import { useRemindersStore } from '@/stores/reminders.store';
 
-/** Returns the reminders that are set for `event` at the pin. */
-export const useEventReminders = (event: ReminderEvent): ResolvedReminder[] => {
+/** Returns the reminders that are set for any of `events` at the pin. */
+export const useEventReminders = (...events: ReminderEvent[]): ResolvedReminder[] => {
   const reminders = useRemindersStore((state) => state.reminders);
   return usePinStore(
-    useShallow(({ primary }) => reminders.filter((reminder) => isReminderForEvent(reminder, event, primary))),
+    useShallow(({ primary }) =>
+      reminders.filter((reminder) => events.some((event) => isReminderForEvent(reminder, event, primary))),
+    ),
   );
 };

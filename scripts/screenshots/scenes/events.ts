@@ -1,9 +1,10 @@
 import type { Page } from 'playwright-core';
 
-import { openDetails, pressButton, pressTab, type Scene } from '../scene';
+import { openDetails, pressButton, pressSwitch, pressTab, type Scene } from '../scene';
 
 const NOW = '2027-07-12T09:00:00Z';
 const LUXOR_PATH = '/plan?lat=25.69&lon=32.64&name=Luxor';
+const SYDNEY_PATH = '/plan?lat=-33.87&lon=151.21&name=Sydney';
 
 const openEvents = (page: Page): Promise<void> => pressTab(page, 'Events');
 
@@ -20,6 +21,12 @@ const openNextEclipse = async (page: Page): Promise<void> => {
 const openSimulator = async (page: Page): Promise<void> => {
   await openNextEclipse(page);
   await pressTab(page, 'Simulator');
+};
+
+const turnScreenRed = async (page: Page): Promise<void> => {
+  await pressButton(page, 'Settings');
+  await pressSwitch(page, 'Red screen');
+  await pressButton(page, 'Back');
 };
 
 const createScene = (name: string, prepare: Scene['prepare'], overrides: Partial<Scene> = {}): Scene => ({
@@ -64,10 +71,32 @@ export const scenes: Scene[] = [
     { now: '2027-08-02T01:00:00Z' },
   ),
   createScene('eclipse-path', openNextEclipse),
-  createScene('eclipse-not-visible', openNextEclipse, { path: '/plan?lat=-33.87&lon=151.21&name=Sydney' }),
+  createScene('eclipse-not-visible', openNextEclipse, { path: SYDNEY_PATH }),
   createScene('eclipse-polar-path', undefined, { path: '/eclipse/2026-08-12' }),
   createScene('eclipse-antimeridian-path', undefined, { path: '/eclipse/2035-09-02' }),
   createScene('eclipse-totality', openSimulator),
+  createScene('eclipse-partial-phase', async (page) => {
+    await openSimulator(page);
+    const slider = page.getByRole('slider', { name: 'Eclipse time' });
+    await slider.click({ position: { x: 45, y: 24 } });
+  }),
+  createScene('eclipse-simulator-not-visible', openSimulator, { path: SYDNEY_PATH }),
+  createScene('eclipse-reminder', async (page) => {
+    await openNextEclipse(page);
+    await page
+      .getByRole('button', { name: /^Remind me: Total solar eclipse/ })
+      .last()
+      .click();
+  }),
+  createScene('eclipse-missing', undefined, { path: '/eclipse/2027-01-01' }),
+  createScene('events-red', async (page) => {
+    await turnScreenRed(page);
+    await openEvents(page);
+  }),
+  createScene('eclipse-red', async (page) => {
+    await turnScreenRed(page);
+    await openNextEclipse(page);
+  }),
   createScene('eclipse-low-sun', openSimulator, {
     now: '2026-08-01T09:00:00Z',
     path: '/plan?lat=41.9&lon=12.5&name=Rome',

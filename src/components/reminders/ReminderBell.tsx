@@ -8,20 +8,26 @@ import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 
 import { IconButton } from '../controls/IconButton';
-import { ReminderSheet } from './ReminderSheet';
+import { ReminderSheet, type SheetEvents } from './ReminderSheet';
 
 interface ReminderBellProps {
   event: ReminderEvent;
+  /** The start of `event`, when that is an eclipse. The sheet offers both instants. */
+  startEvent?: ReminderEvent | null;
   iconSize?: number;
 }
 
 /** Opens the lead times for an event at the pin. It is hidden where notifications are not available. */
-export const ReminderBell = ({ event, iconSize }: ReminderBellProps): ReactElement | null => {
+export const ReminderBell = ({
+  event,
+  startEvent = null,
+  iconSize,
+}: ReminderBellProps): ReactElement | null => {
   const { notifications } = useServices();
   const { formatShortDate, formatTime } = useFormatter();
-  const isSet = useEventReminders(event).length > 0;
-  // The sheet keeps its event when the date rolls over or a list recycles this row.
-  const [openEvent, setOpenEvent] = useState<ReminderEvent | null>(null);
+  const isSet = useEventReminders(event, startEvent ?? event).length > 0;
+  // The sheet keeps its events when the date rolls over or a list recycles this row.
+  const [sheetEvents, setSheetEvents] = useState<SheetEvents | null>(null);
   if (!notifications) return null;
 
   const label = t(isSet ? 'reminders.activeBell' : 'reminders.bell', {
@@ -35,9 +41,9 @@ export const ReminderBell = ({ event, iconSize }: ReminderBellProps): ReactEleme
         iconSize={iconSize}
         color={isSet ? 'accent' : 'secondary'}
         label={label}
-        onPress={() => setOpenEvent(event)}
+        onPress={() => setSheetEvents({ event, startEvent })}
       />
-      {openEvent && <ReminderSheet event={openEvent} onClose={() => setOpenEvent(null)} />}
+      {sheetEvents && <ReminderSheet {...sheetEvents} onClose={() => setSheetEvents(null)} />}
     </>
   );
 };

@@ -1,102 +1,53 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable } from 'react-native';
 
-import { addReminder, cancelReminder, type ReminderFailure } from '@/actions/reminders';
-import { computeTriggerTimeMs, LEAD_MINUTE_OPTIONS, type ReminderEvent } from '@/domain/reminders/reminder';
-import { describeEvent, describeLead } from '@/helpers/describe-reminder';
+import type { ReminderEvent } from '@/domain/reminders/reminder';
+import { describeEvent } from '@/helpers/describe-reminder';
 import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
 import { useEventReminders } from '@/hooks/use-event-reminders';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useObserver } from '@/hooks/use-observer';
-import { usePinLocation } from '@/hooks/use-pin-location';
 import { usePinName } from '@/hooks/use-pin-name';
-import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
-import { usePinStore } from '@/stores/pin.store';
 
 import { AppText } from '../controls/AppText';
-import { ListCard } from '../controls/Card';
-import { Icon } from '../controls/Icon';
-import { Notice } from '../controls/Notice';
+import { SegmentedControl } from '../controls/SegmentedControl';
 import { ModalSheet } from '../layout/ModalSheet';
-import { PermissionNotice } from './PermissionNotice';
+import { LeadTimeList } from './LeadTimeList';
 
-interface ReminderSheetProps {
+const INSTANTS = ['start', 'maximum'] as const;
+
+export interface SheetEvents {
   event: ReminderEvent;
+  startEvent: ReminderEvent | null;
+}
+
+interface ReminderSheetProps extends SheetEvents {
   onClose: () => void;
 }
 
-/** One row for each lead time. A tap sets that reminder, or cancels it when it is set. */
-export const ReminderSheet = ({ event, onClose }: ReminderSheetProps): ReactElement => {
-  const services = useServices();
-  const { formatDate, formatShortDate, formatTime } = useFormatter();
+/** An eclipse opens on its start, unless that has passed or the maximum already has a reminder. */
+export const ReminderSheet = ({ event, startEvent, onClose }: ReminderSheetProps): ReactElement => {
+  const { formatDate, formatTime } = useFormatter();
+  const placeName = usePinName();
   const nowMs = useCurrentMinuteMs();
-  const reminders = useEventReminders(event);
-  const place = {
-    observer: useObserver(),
-    placeName: usePinName(),
-    timeZoneId: usePinStore((state) => state.timeZoneId),
-    locationId: usePinLocation()?.id ?? null,
-  };
-  const [failure, setFailure] = useState<ReminderFailure | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
+  const hasMaximumReminder = useEventReminders(event).length > 0;
+  const [instant, setInstant] = useState<(typeof INSTANTS)[number]>(
+    startEvent && startEvent.timeMs > nowMs && !hasMaximumReminder ? 'start' : 'maximum',
+  );
+  const selectedEvent = startEvent && instant === 'start' ? startEvent : event;
 
-  const renderLead = (leadMinutes: number): ReactElement => {
-    const reminder = reminders.find(({ stored }) => stored.leadMinutes === leadMinutes);
-    const triggerTimeMs = computeTriggerTimeMs(event.timeMs, leadMinutes);
-    const hasPassed = triggerTimeMs <= nowMs;
-    const toggleReminder = async (): Promise<void> => {
-      setIsBusy(true);
-      const result = await (reminder
-        ? cancelReminder(services, reminder.stored)
-        : addReminder(services, { ...place, event, leadMinutes }));
-      setIsBusy(false);
-      if (result) setFailure(result);
-      else onClose();
-    };
-    return (
-      <Pressable
-        key={leadMinutes}
-        role="checkbox"
-        aria-checked={reminder !== undefined}
-        disabled={isBusy}
-        onPress={() => void toggleReminder()}
-        className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:bg-raised"
-      >
-        <Icon name={reminder ? 'check-circle' : 'circle-outline'} color={reminder ? 'accent' : 'secondary'} />
-        <AppText variant="label" color={hasPassed ? 'secondary' : 'primary'} className="flex-1">
-          {describeLead(leadMinutes)}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {hasPassed
-            ? t('reminders.leadPassed')
-            : `${formatShortDate(triggerTimeMs)} · ${formatTime(triggerTimeMs)}`}
-        </AppText>
-      </Pressable>
-    );
-  };
-
-  const renderContent = (): ReactElement => {
-    if (computeTriggerTimeMs(event.timeMs, 0) <= nowMs) {
-      return <Notice icon="clock-alert-outline" message={t('reminders.failure.eventPassed')} />;
-    }
-    if (failure === 'permissionDenied') return <PermissionNotice />;
-    return (
-      <>
-        {failure && <Notice icon="alert-circle-outline" message={t(`reminders.failure.${failure}`)} />}
-        <ListCard>{LEAD_MINUTE_OPTIONS.map(renderLead)}</ListCard>
-      </>
-    );
-  };
-
-  const name = describeEvent(event);
   return (
-    <ModalSheet
-      title={event.kind === 'eclipse' ? t('reminders.eclipseMaximum', { name }) : name}
-      onClose={onClose}
-    >
-      <AppText color="secondary">{`${formatDate(event.timeMs)} · ${formatTime(event.timeMs)} · ${place.placeName}`}</AppText>
-      {renderContent()}
+    <ModalSheet title={describeEvent(event)} onClose={onClose}>
+      {startEvent && (
+        <SegmentedControl
+          options={INSTANTS.map((value) => ({ value, label: t(`reminders.eclipseInstant.${value}`) }))}
+          value={instant}
+          onChange={setInstant}
+        />
+      )}
+      <AppText color="secondary">
+        {[formatDate(selectedEvent.timeMs), formatTime(selectedEvent.timeMs), placeName].join(' · ')}
+      </AppText>
+      <LeadTimeList key={instant} event={selectedEvent} onDone={onClose} />
     </ModalSheet>
   );
 };

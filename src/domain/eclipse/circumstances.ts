@@ -116,6 +116,10 @@ export const computeCircumstances = (
   };
 };
 
+/** Returns the first instant of the eclipse with the sun up: `c1` or `sunrise`. */
+export const getVisibleStart = ({ c1, sunrise }: LocalCircumstances): EclipseView =>
+  isSunUp(c1) ? c1 : (sunrise ?? c1);
+
 /** Returns the time between two contacts for which the sun is up. */
 export const computeVisibleDurationMs = (
   { sunrise, sunset }: LocalCircumstances,

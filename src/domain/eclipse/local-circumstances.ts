@@ -16,7 +16,7 @@ export const computeLocalCircumstances = (
 export interface LocalEclipse {
   eclipse: Eclipse;
   circumstances: LocalCircumstances | null;
-  /** The visible maximum, or greatest eclipse when nothing is visible. Lists and reminders use this instant. */
+  /** The visible maximum, or greatest eclipse when nothing is visible. Lists show this instant. */
   timeMs: number;
 }
 

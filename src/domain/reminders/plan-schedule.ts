@@ -20,7 +20,7 @@ const FIELDS = ['id', 'triggerTimeMs', 'title', 'body', 'path'] as const;
 const includesNotification = (list: LocalNotification[], notification: LocalNotification): boolean =>
   list.some((other) => FIELDS.every((field) => other[field] === notification[field]));
 
-/** Returns the changes after which the system holds the nearest of `expected`. */
+/** Returns the changes that make `pending` hold the earliest MAX_SCHEDULED_COUNT future items of `expected`. */
 export const planSchedule = (
   expected: LocalNotification[],
   pending: LocalNotification[],

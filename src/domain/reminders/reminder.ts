@@ -13,7 +13,10 @@ export const EVENT_TYPES = {
   juneSolstice: 'solstice',
   septemberEquinox: 'equinox',
   decemberSolstice: 'solstice',
+  /** The visible maximum, or greatest eclipse when nothing is visible. */
   eclipse: 'eclipse',
+  /** First contact, or sunrise when the sun rises eclipsed. */
+  eclipseStart: 'eclipse',
   sunRise: 'rise',
   sunSet: 'set',
   moonRise: 'rise',

@@ -1,3 +1,4 @@
+import reference from '../../../test/fixtures/eclipses.json';
 import { createObserver } from '../../../test/support/astronomy';
 import { computeBodyEvents } from '../astronomy/body-events';
 import { getLocalDayRange } from '../time/local-day';
@@ -50,6 +51,7 @@ describe('planSchedule', () => {
 describe('resolveReminder', () => {
   const SETTINGS = { heightAboveGroundM: 0, refraction: true };
   const SUNRISE = {
+    eventType: 'rise',
     eventKind: 'sunRise',
     eventTime: '2027-06-21T03:43:06.549Z',
     locationId: 'ridge',
@@ -71,14 +73,29 @@ describe('resolveReminder', () => {
     expect(resolveAt(78.22, 15.63).occurs).toBe(false);
   });
 
-  it('moves an eclipse reminder to the maximum at the new location', () => {
-    const { timeMs } = resolveAt(25.69, 32.64, {
+  describe('for an eclipse', () => {
+    const { sites } = reference.eclipses.find(({ date }) => date === '2027-08-02');
+    const createReminder = (eventKind) => ({
       ...SUNRISE,
-      eventKind: 'eclipse',
+      eventType: 'eclipse',
+      eventKind,
       eventTime: '2027-08-02T09:00:00Z',
     });
 
-    expect(Math.abs(timeMs - Date.parse('2027-08-02T10:05:18Z'))).toBeLessThan(20_000);
+    it.each([
+      ['eclipse', 'maximum', ({ kind }) => kind === 'total'],
+      ['eclipseStart', 'c1', ({ kind }) => kind === 'total'],
+      ['eclipseStart', 'sunrise', ({ sunrise }) => sunrise],
+    ])('moves an %s reminder to %s at the new location', (eventKind, contactName, isSite) => {
+      const site = sites.find(isSite);
+      const { timeMs } = resolveAt(site.latitude, site.longitude, createReminder(eventKind));
+
+      expect(Math.abs(timeMs - Date.parse(site[contactName].time))).toBeLessThan(20_000);
+    });
+
+    it('pauses a reminder for the start where the eclipse is not visible', () => {
+      expect(resolveAt(-33.87, 151.21, createReminder('eclipseStart')).occurs).toBe(false);
+    });
   });
 
   it('returns null when the location is deleted', () => {

@@ -3,7 +3,8 @@ import { computeRiseAltitudeDeg } from '../astronomy/horizon';
 import { GOLDEN_HOUR_MAX_DEG, GOLDEN_HOUR_MIN_DEG } from '../astronomy/light';
 import { computePosition } from '../astronomy/position';
 import { findEclipseAtTime } from '../eclipse/catalog';
-import { computeLocalEclipse } from '../eclipse/local-circumstances';
+import { getVisibleStart } from '../eclipse/circumstances';
+import { computeLocalEclipse, type LocalEclipse } from '../eclipse/local-circumstances';
 import { computeSphericalDistanceM } from '../geodesy/spherical-distance';
 import type { Location } from '../locations/location';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
@@ -38,13 +39,17 @@ const CROSSINGS: Partial<Record<EventKind, CrossingDefinition>> = {
 
 /** Half of the moon's daily period, so that the search always spans one rise or set. */
 const SEARCH_HALF_RANGE_MS = 12.5 * HOUR_MS;
-const SAME_PLACE_DISTANCE_M = 100;
+const SAME_SITE_DISTANCE_M = 100;
 
 /** Returns the event that starts a golden hour at `startMs`: the sun is low in the morning and high in the evening. */
 export const createGoldenHourEvent = (observer: Observer, startMs: number): ReminderEvent => ({
   kind: computePosition('sun', observer, startMs).altitudeDeg < 0 ? 'morningGoldenHour' : 'eveningGoldenHour',
   timeMs: startMs,
 });
+
+/** Returns null when the eclipse is not visible. */
+export const createEclipseStartEvent = ({ circumstances }: LocalEclipse): ReminderEvent | null =>
+  circumstances && { kind: 'eclipseStart', timeMs: getVisibleStart(circumstances).timeMs };
 
 const findNearestCrossingMs = (
   definition: CrossingDefinition,
@@ -65,8 +70,12 @@ const OBSERVER_FIELDS = ['lat', 'lon', 'heightAboveGroundM', 'refraction'] as co
 const findEventTimeMs = (stored: EventReminder, observer: Observer, timeZoneId: string): number | null => {
   const timeMs = Date.parse(stored.eventTime);
   if (OBSERVER_FIELDS.every((field) => observer[field] === stored.observer[field])) return timeMs;
-  const eclipse = stored.eventKind === 'eclipse' && findEclipseAtTime(timeMs);
-  if (eclipse) return computeLocalEclipse(eclipse, observer).timeMs;
+  const eclipse = stored.eventType === 'eclipse' && findEclipseAtTime(timeMs);
+  if (eclipse) {
+    const localEclipse = computeLocalEclipse(eclipse, observer);
+    if (stored.eventKind === 'eclipse') return localEclipse.timeMs;
+    return createEclipseStartEvent(localEclipse)?.timeMs ?? null;
+  }
   const crossing = CROSSINGS[stored.eventKind];
   if (!crossing) return timeMs;
   return findNearestCrossingMs(
@@ -106,4 +115,4 @@ export const isReminderForEvent = (
 ): boolean =>
   reminder.kind === event.kind &&
   Math.abs(reminder.timeMs - event.timeMs) < MINUTE_MS &&
-  (!isLocalEvent(event.kind) || computeSphericalDistanceM(reminder.observer, pin) < SAME_PLACE_DISTANCE_M);
+  (!isLocalEvent(event.kind) || computeSphericalDistanceM(reminder.observer, pin) < SAME_SITE_DISTANCE_M);

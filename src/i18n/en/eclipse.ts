@@ -5,7 +5,6 @@ export const eclipse = {
     hybrid: 'Hybrid solar eclipse',
     partial: 'Partial solar eclipse',
   },
-  subtitle: '%{date} · %{offset} · from %{place}',
   region: { ocean: 'Open ocean', north: 'Northern hemisphere', south: 'Southern hemisphere' },
   local: {
     total: 'Total for %{duration}',
@@ -20,6 +19,7 @@ export const eclipse = {
   past: 'Past eclipses',
   views: { map: 'Path map', simulator: 'Simulator' },
   legend: { total: 'Total', annular: 'Annular', hybrid: 'Total or annular', partial: 'Partial' },
+  searchPlace: 'See it from another place',
   showWholePath: 'Show the whole path',
   showPin: 'Show the pin',
   stats: {
@@ -46,7 +46,7 @@ export const eclipse = {
   centralLineDetail: 'Tap to move the pin there',
   onCentralLine: 'The pin is on it',
   notVisible: {
-    hint: 'Drag the pin or long-press the map inside the shaded area.',
+    hint: 'Long-press the shaded area, drag the pin, or search for a place.',
     message:
       'The moon’s shadow misses this spot, or the sun is down. Move the pin into the shaded area of the path map.',
     action: 'Go to the greatest eclipse',

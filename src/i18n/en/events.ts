@@ -21,6 +21,7 @@ export const events = {
     septemberEquinox: 'September equinox',
     decemberSolstice: 'December solstice',
     eclipse: 'Solar eclipse',
+    eclipseStart: 'Solar eclipse',
     sunRise: astronomy.rise.sun,
     sunSet: astronomy.set.sun,
     moonRise: astronomy.rise.moon,

@@ -19,7 +19,7 @@ interface AlignmentPanelProps {
 export const AlignmentPanel = ({ calibration, onChange, onDone }: AlignmentPanelProps): ReactElement => {
   const isFollowingNow = useTimeStore((state) => state.isFollowingNow);
   const { headingOffsetDeg, pitchOffsetDeg, fieldOfViewDeg } = calibration;
-  const turnBy = (angleDeg: number): void =>
+  const offsetHeading = (angleDeg: number): void =>
     onChange({ ...calibration, headingOffsetDeg: headingOffsetDeg + angleDeg });
 
   return (
@@ -33,7 +33,7 @@ export const AlignmentPanel = ({ calibration, onChange, onDone }: AlignmentPanel
         </Pressable>
       )}
       <View className="-mx-2.5 flex-row items-center">
-        <IconButton icon="chevron-left" label={t('ar.align.turnLeft')} onPress={() => turnBy(1)} />
+        <IconButton icon="chevron-left" label={t('ar.align.turnLeft')} onPress={() => offsetHeading(1)} />
         <AppText
           variant="caption"
           color="secondary"
@@ -46,7 +46,7 @@ export const AlignmentPanel = ({ calibration, onChange, onDone }: AlignmentPanel
             fieldOfView: formatAngle(fieldOfViewDeg, 0),
           })}
         </AppText>
-        <IconButton icon="chevron-right" label={t('ar.align.turnRight')} onPress={() => turnBy(-1)} />
+        <IconButton icon="chevron-right" label={t('ar.align.turnRight')} onPress={() => offsetHeading(-1)} />
       </View>
       <View className="flex-row gap-2">
         <View className="flex-1">

@@ -43,7 +43,7 @@ interface ArNoticeProps {
 
 /** Says what AR is waiting for, or why it cannot start. */
 export const ArNotice = ({ access, onRetry, onUsePin }: ArNoticeProps): ReactElement => {
-  const usePinButton = onUsePin && (
+  const pinButton = onUsePin && (
     <ActionButton variant="secondary" label={t('ar.usePin')} onPress={onUsePin} />
   );
   return (
@@ -60,13 +60,13 @@ export const ArNotice = ({ access, onRetry, onUsePin }: ArNoticeProps): ReactEle
             }
           >
             <FailureAction failure={access.failure} onRetry={onRetry} />
-            {usePinButton}
+            {pinButton}
           </EmptyState>
         ) : (
           <View className="grow items-center justify-center gap-4">
             <Spinner />
             <AppText color="secondary">{t(`ar.${access.status}`)}</AppText>
-            {usePinButton}
+            {pinButton}
           </View>
         )}
       </ScreenScrollView>

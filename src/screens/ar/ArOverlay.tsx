@@ -24,6 +24,7 @@ interface ArOverlayProps extends Pick<ArCamera, 'camera' | 'declinationDeg'> {
   target: Body;
   /** Memoize it. */
   viewport: Viewport;
+  hasButtonsAbovePanel: boolean;
 }
 
 /** Everything that is drawn over the camera's picture and follows the sensor. */
@@ -34,6 +35,7 @@ export const ArOverlay = ({
   bodies,
   target,
   viewport,
+  hasButtonsAbovePanel,
 }: ArOverlayProps): ReactElement => {
   const formatter = useFormatter();
   const timeZoneId = usePinStore((state) => state.timeZoneId);
@@ -45,14 +47,15 @@ export const ArOverlay = ({
   );
   const coveredRects = useDerivedValue(() => {
     const { width, height, insets } = viewport;
+    const buttonsRect = {
+      x: width - SIDE_CONTROLS_SIZE.width,
+      y: height - insets.bottom - SIDE_CONTROLS_SIZE.height,
+      ...SIDE_CONTROLS_SIZE,
+    };
     return [
       { x: 0, y: 0, width, height: insets.top },
       { x: 0, y: height - insets.bottom, width, height: insets.bottom },
-      {
-        x: width - SIDE_CONTROLS_SIZE.width,
-        y: height - insets.bottom - SIDE_CONTROLS_SIZE.height,
-        ...SIDE_CONTROLS_SIZE,
-      },
+      ...(hasButtonsAbovePanel ? [buttonsRect] : []),
     ];
   });
 

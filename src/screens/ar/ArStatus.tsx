@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 
-/** Beyond this the user stands somewhere else than the plan, with another foreground. */
+/** Beyond this distance the foreground differs from the one at the pin. */
 const FAR_PIN_DISTANCE_M = 500;
 
 interface ArStatusProps {
@@ -19,7 +19,7 @@ interface ArStatusProps {
   isSensorSilent: boolean;
 }
 
-/** Says whatever makes the view differ from the plan, or from the real sky. */
+/** Warns of a missing fix, a distant pin, a silent sensor or an unaligned compass. */
 export const ArStatus = ({ position, hasFix, isSensorSilent }: ArStatusProps): ReactElement => {
   const { formatDistance } = useFormatter();
   const distanceM = usePinStore((state) => computeSphericalDistanceM(position, state.primary));

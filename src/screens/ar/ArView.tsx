@@ -8,6 +8,7 @@ import { RedScreenButton } from '@/components/sky/RedScreenButton';
 import type { Body, Coordinates } from '@/domain/types';
 import { useElementSize } from '@/hooks/use-element-size';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { useObserver } from '@/hooks/use-observer';
 import { t } from '@/i18n';
 import type { ArService } from '@/services/ar.service';
@@ -39,6 +40,8 @@ interface ArViewProps {
 
 export const ArView = ({ ar, position, hasFix, onCameraError }: ArViewProps): ReactElement => {
   const safeArea = useSafeAreaInsets();
+  // Tablets can ignore the portrait lock. There the buttons stand beside the panel instead of above it.
+  const isWide = useIsWideLayout();
   const { width, height } = useWindowDimensions();
   const [size, handleLayout] = useElementSize({ width, height });
   const [{ height: panelHeight }, handlePanelLayout] = useElementSize({ width, height: 190 });
@@ -62,12 +65,41 @@ export const ArView = ({ ar, position, hasFix, onCameraError }: ArViewProps): Re
   const [isAligning, setIsAligning] = useState(false);
   useHardwareBack(isAligning ? () => setIsAligning(false) : null);
 
+  const panel = (
+    <View
+      className="w-full max-w-xl self-center rounded-2xl border border-raised bg-surface/90 px-3"
+      onLayout={handlePanelLayout}
+    >
+      {isAligning ? (
+        <AlignmentPanel
+          calibration={arCamera.calibration}
+          onChange={arCamera.applyCalibration}
+          onDone={() => setIsAligning(false)}
+        />
+      ) : (
+        <>
+          <View className="-mx-3 border-b border-raised">
+            <DateTimeRow />
+          </View>
+          <SourceTimeline source={source} />
+        </>
+      )}
+    </View>
+  );
+
   return (
     <View className="flex-1 overflow-hidden bg-input" onLayout={handleLayout}>
       {isActive && <ar.CameraPreview onError={onCameraError} />}
       {isActive && <ar.AttitudeSensor attitude={arCamera.attitude} />}
       <RedFilter brightness="dim" />
-      <ArOverlay {...arCamera} source={source} bodies={bodies} target={target} viewport={viewport} />
+      <ArOverlay
+        {...arCamera}
+        source={source}
+        bodies={bodies}
+        target={target}
+        viewport={viewport}
+        hasButtonsAbovePanel={!isWide}
+      />
       {isAligning && <AlignmentSurface {...arCamera} />}
       <View
         pointerEvents="box-none"
@@ -81,8 +113,9 @@ export const ArView = ({ ar, position, hasFix, onCameraError }: ArViewProps): Re
       >
         <ArHeader bodies={bodies} target={target} onTargetChange={setChosenTarget} />
         <View pointerEvents="box-none" className="flex-1 flex-row gap-2">
-          <View pointerEvents="box-none" className="flex-1">
+          <View pointerEvents="box-none" className="flex-1 justify-between gap-2">
             <ArStatus position={position} hasFix={hasFix} isSensorSilent={isSensorSilent} />
+            {isWide && panel}
           </View>
           <View pointerEvents="box-none" className="justify-end gap-2">
             <RedScreenButton />
@@ -102,25 +135,7 @@ export const ArView = ({ ar, position, hasFix, onCameraError }: ArViewProps): Re
             />
           </View>
         </View>
-        <View
-          className="w-full max-w-xl self-center rounded-2xl border border-raised bg-surface/90 px-3"
-          onLayout={handlePanelLayout}
-        >
-          {isAligning ? (
-            <AlignmentPanel
-              calibration={arCamera.calibration}
-              onChange={arCamera.applyCalibration}
-              onDone={() => setIsAligning(false)}
-            />
-          ) : (
-            <>
-              <View className="-mx-3 border-b border-raised">
-                <DateTimeRow />
-              </View>
-              <SourceTimeline source={source} />
-            </>
-          )}
-        </View>
+        {!isWide && panel}
       </View>
     </View>
   );

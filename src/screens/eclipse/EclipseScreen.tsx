@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/layout/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
-import { ReminderBell } from '@/components/reminders/ReminderBell';
+import { SegmentedScreen } from '@/components/layout/SegmentedScreen';
+import { EclipseBell } from '@/components/reminders/EclipseBell';
 import { type Eclipse, findEclipse } from '@/domain/eclipse/catalog';
 import { computeLocalEclipse } from '@/domain/eclipse/local-circumstances';
 import { formatUtcOffset } from '@/helpers/format-time';
@@ -30,30 +30,26 @@ const EclipseDetails = ({ eclipse }: EclipseDetailsProps): ReactElement => {
   const pin = usePinStore((state) => state.primary);
   const localEclipse = useMemo(() => computeLocalEclipse(eclipse, pin), [eclipse, pin]);
   const { circumstances, timeMs } = localEclipse;
-  const subtitle = t('eclipse.subtitle', {
-    date: useFormatter().formatDate(timeMs),
-    offset: formatUtcOffset(
-      timeMs,
-      usePinStore((state) => state.timeZoneId),
-    ),
-    place: usePinName(),
-  });
+  const { formatDate } = useFormatter();
+  const timeZoneId = usePinStore((state) => state.timeZoneId);
+  // The name is last, because only it may be truncated.
+  const subtitle = [formatDate(timeMs, false), formatUtcOffset(timeMs, timeZoneId), usePinName()].join(' · ');
 
   return (
-    <Screen
+    <SegmentedScreen
       isFullWidth
       kind="pushed"
       title={t(`eclipse.title.${eclipse.type}`)}
       subtitle={subtitle}
-      headerAccessory={<ReminderBell event={{ kind: 'eclipse', timeMs }} />}
-    >
-      <View className="px-4 pb-3">
+      headerAccessory={<EclipseBell localEclipse={localEclipse} />}
+      control={
         <SegmentedControl
           options={VIEWS.map((value) => ({ value, label: t(`eclipse.views.${value}`) }))}
           value={view}
           onChange={setView}
         />
-      </View>
+      }
+    >
       {view === 'map' && <PathView localEclipse={localEclipse} />}
       {view === 'simulator' && circumstances && (
         <SimulatorView key={timeMs} eclipse={eclipse} circumstances={circumstances} />
@@ -65,7 +61,7 @@ const EclipseDetails = ({ eclipse }: EclipseDetailsProps): ReactElement => {
           </EmptyState>
         </ScreenScrollView>
       )}
-    </Screen>
+    </SegmentedScreen>
   );
 };
 

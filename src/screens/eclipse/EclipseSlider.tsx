@@ -29,16 +29,16 @@ export const EclipseSlider = ({ range, timeMs, marksMs, onChange }: EclipseSlide
   const fraction = getFraction(timeMs);
   const selectFraction = (value: number): void =>
     onChange(interpolateLinear(range.startMs, range.endMs, clamp(value, 0, 1)));
-  const scrubTo = useFrameThrottle((x: number) => selectFraction((x - THUMB_SIZE / 2) / trackWidth));
+  const selectPosition = useFrameThrottle((x: number) => selectFraction((x - THUMB_SIZE / 2) / trackWidth));
 
   const gesture = useMemo(
     () =>
       Gesture.Pan()
         .withTestId('eclipse-slider')
         .minDistance(0)
-        .onBegin(({ x }) => scheduleOnRN(scrubTo, x))
-        .onUpdate(({ x }) => scheduleOnRN(scrubTo, x)),
-    [scrubTo],
+        .onBegin(({ x }) => scheduleOnRN(selectPosition, x))
+        .onUpdate(({ x }) => scheduleOnRN(selectPosition, x)),
+    [selectPosition],
   );
 
   return (

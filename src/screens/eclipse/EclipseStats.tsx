@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/controls/AppText';
-import { Card } from '@/components/controls/Card';
+import { ValueRow } from '@/components/controls/ValueRow';
 import { computeObscurationFraction, type EclipseView } from '@/domain/eclipse/besselian';
 import { computeVisibleDurationMs, type LocalCircumstances } from '@/domain/eclipse/circumstances';
 import { formatCentralDuration, formatObscuration } from '@/helpers/describe-eclipse';
@@ -20,7 +18,7 @@ interface EclipseStatsProps {
 
 export const EclipseStats = ({ circumstances, view }: EclipseStatsProps): ReactElement => {
   const { c1, c4, visibleType } = circumstances;
-  const stats = [
+  const values = [
     {
       label: t(`eclipse.stats.${visibleType}`),
       value:
@@ -30,16 +28,5 @@ export const EclipseStats = ({ circumstances, view }: EclipseStatsProps): ReactE
     { label: t('eclipse.stats.covered'), value: formatObscuration(computeObscurationFraction(view)) },
     { label: t('eclipse.stats.altitude'), value: formatAngle(useSunAltitudeDeg(view)) },
   ];
-  return (
-    <Card className="flex-row flex-wrap gap-x-3 gap-y-2 p-3.5">
-      {stats.map(({ label, value }) => (
-        <View key={label} accessible className="grow">
-          <AppText variant="caption" color="secondary">
-            {label}
-          </AppText>
-          <AppText variant="heading">{value}</AppText>
-        </View>
-      ))}
-    </Card>
-  );
+  return <ValueRow values={values} />;
 };

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -69,7 +70,13 @@ const PathMapView = ({ eclipse, path }: PathMapProps): ReactElement => {
         )}
         <Chip variant="floating" dotColor="sun" label={t('eclipse.legend.partial')} />
       </View>
-      <View pointerEvents="box-none" className="absolute bottom-9 right-2 gap-2">
+      <View pointerEvents="box-none" className="absolute right-2 top-2 gap-2">
+        <IconButton
+          variant="floating"
+          icon="magnify"
+          label={t('eclipse.searchPlace')}
+          onPress={() => router.push('/search')}
+        />
         <IconButton
           variant="floating"
           icon="earth"

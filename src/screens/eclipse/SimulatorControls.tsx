@@ -35,24 +35,23 @@ export const SimulatorControls = ({
 }: SimulatorControlsProps): ReactElement => {
   const { device } = useServices();
   const { formatTime, formatTimeWithSeconds } = useFormatter();
-  const [prefersFineRange, setPrefersFineRange] = useState(false);
+  const [isFineRange, setIsFineRange] = useState(false);
   const fullRange = { startMs: circumstances.c1.timeMs, endMs: circumstances.c4.timeMs };
   const fineRange = getFineRange(circumstances);
   // A jump to a contact outside the fine range shows the whole eclipse again.
-  if (prefersFineRange && (timeMs < fineRange.startMs || timeMs > fineRange.endMs))
-    setPrefersFineRange(false);
-  const range = prefersFineRange ? fineRange : fullRange;
+  if (isFineRange && (timeMs < fineRange.startMs || timeMs > fineRange.endMs)) setIsFineRange(false);
+  const range = isFineRange ? fineRange : fullRange;
 
   const contactTimesMs = listContacts(circumstances).map(({ view }) => view.timeMs);
-  const jumpTo = (contactMs: number): void => {
+  const selectContact = (contactMs: number): void => {
     device.playSelectionHaptic();
     onChange(contactMs);
   };
-  const stepBy = (stepMs: number): void =>
+  const shiftTime = (stepMs: number): void =>
     onChange(clamp(timeMs + stepMs, fullRange.startMs, fullRange.endMs));
   const toggleFineRange = (): void => {
     onChange(clamp(timeMs, fineRange.startMs, fineRange.endMs));
-    setPrefersFineRange(!prefersFineRange);
+    setIsFineRange(!isFineRange);
   };
 
   return (
@@ -68,7 +67,7 @@ export const SimulatorControls = ({
         <IconButton
           icon="magnify-plus-outline"
           label={t('eclipse.simulator.fine')}
-          isActive={prefersFineRange}
+          isActive={isFineRange}
           onPress={toggleFineRange}
         />
       </View>
@@ -77,22 +76,26 @@ export const SimulatorControls = ({
           icon="skip-previous"
           label={t('eclipse.simulator.previousContact')}
           isDisabled={timeMs <= fullRange.startMs}
-          onPress={() => jumpTo(Math.max(...contactTimesMs.filter((contactMs) => contactMs < timeMs)))}
+          onPress={() => selectContact(Math.max(...contactTimesMs.filter((contactMs) => contactMs < timeMs)))}
         />
         <IconButton
           icon="minus"
           label={t('eclipse.simulator.previousSecond')}
-          onPress={() => stepBy(-SECOND_MS)}
+          onPress={() => shiftTime(-SECOND_MS)}
         />
         <View className="flex-1 items-center">
           <Quantity variant="heading" text={formatTimeWithSeconds(timeMs)} />
         </View>
-        <IconButton icon="plus" label={t('eclipse.simulator.nextSecond')} onPress={() => stepBy(SECOND_MS)} />
+        <IconButton
+          icon="plus"
+          label={t('eclipse.simulator.nextSecond')}
+          onPress={() => shiftTime(SECOND_MS)}
+        />
         <IconButton
           icon="skip-next"
           label={t('eclipse.simulator.nextContact')}
           isDisabled={timeMs >= fullRange.endMs}
-          onPress={() => jumpTo(Math.min(...contactTimesMs.filter((contactMs) => contactMs > timeMs)))}
+          onPress={() => selectContact(Math.min(...contactTimesMs.filter((contactMs) => contactMs > timeMs)))}
         />
       </View>
     </View>

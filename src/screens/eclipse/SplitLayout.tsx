@@ -15,7 +15,7 @@ export const SplitLayout = ({ visual, children }: SplitLayoutProps): ReactElemen
   return (
     <View className={`flex-1 ${isWide ? 'flex-row' : 'flex-col'}`}>
       <View className={`flex-1 pb-3 pl-4 ${isWide ? 'min-h-0 pr-0' : 'min-h-64 pr-4'}`}>{visual}</View>
-      <View className="flex-1">
+      <View className={`flex-1 ${isWide ? 'max-w-md' : 'max-w-full'}`}>
         <ScreenScrollView>{children}</ScreenScrollView>
       </View>
     </View>

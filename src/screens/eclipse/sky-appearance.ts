@@ -39,7 +39,10 @@ export interface HorizonPlacement {
 }
 
 /** Returns null when the sun is too high for the horizon to matter. */
-export const placeHorizon = (sunAltitudeDeg: number, viewHeightDeg: number): HorizonPlacement | null => {
+export const computeHorizonPlacement = (
+  sunAltitudeDeg: number,
+  viewHeightDeg: number,
+): HorizonPlacement | null => {
   if (sunAltitudeDeg > LOW_SUN_ALTITUDE_DEG) return null;
   const trueScaleLimitDeg = TRUE_SCALE_OFFSET * viewHeightDeg;
   if (sunAltitudeDeg <= trueScaleLimitDeg)

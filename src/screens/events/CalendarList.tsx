@@ -58,7 +58,7 @@ export const CalendarList = (): ReactElement => {
       sections={sections}
       onEndReached={() => setMonthCount(sections.length + 1)}
       ListHeaderComponent={
-        <View className="gap-1 pt-1">
+        <View className="gap-1">
           <NextEclipseCard />
           <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1.5">
             <Chip

@@ -5,10 +5,9 @@ import { openEclipse } from '@/actions/event-navigation';
 import { Chip } from '@/components/controls/Chip';
 import { ListRow } from '@/components/controls/ListRow';
 import { EmptyState } from '@/components/layout/EmptyState';
-import { ReminderBell } from '@/components/reminders/ReminderBell';
+import { EclipseBell } from '@/components/reminders/EclipseBell';
 import { listEclipses } from '@/domain/eclipse/catalog';
 import { computeLocalEclipse, type LocalEclipse } from '@/domain/eclipse/local-circumstances';
-import type { ReminderEvent } from '@/domain/reminders/reminder';
 import { describeEclipseRegion } from '@/helpers/describe-eclipse';
 import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -26,15 +25,15 @@ interface EclipseRowProps {
 
 const EclipseRow = ({ localEclipse }: EclipseRowProps): ReactElement => {
   const { eclipse, timeMs } = localEclipse;
-  const event: ReminderEvent = { kind: 'eclipse', timeMs };
+  const { formatDate } = useFormatter();
   return (
     <ListRow
-      leading={<EventIcon event={event} />}
+      leading={<EventIcon event={{ kind: 'eclipse', timeMs }} />}
       title={t(`eclipse.title.${eclipse.type}`)}
-      detail={`${useFormatter().formatDate(timeMs)}\n${describeEclipseRegion(eclipse)}`}
+      detail={`${formatDate(timeMs)}\n${describeEclipseRegion(eclipse)}`}
       badge={<VisibilityBadge localEclipse={localEclipse} />}
       value={<Countdown timeMs={timeMs} />}
-      accessory={<ReminderBell event={event} />}
+      accessory={<EclipseBell localEclipse={localEclipse} />}
       onPress={() => openEclipse(eclipse.id)}
     />
   );

@@ -13,7 +13,7 @@ const SIZE = 34;
 
 type Appearance = { illuminationFraction: number; isWaxing: boolean } | { name: IconName; color: ColorToken };
 
-const APPEARANCES: Record<Exclude<EventKind, 'eclipse'>, Appearance> = {
+const APPEARANCES: Record<Exclude<EventKind, 'eclipse' | 'eclipseStart'>, Appearance> = {
   newMoon: { illuminationFraction: 0, isWaxing: true },
   firstQuarter: { illuminationFraction: 0.5, isWaxing: true },
   fullMoon: { illuminationFraction: 1, isWaxing: true },
@@ -40,7 +40,7 @@ interface EventIconProps {
 
 export const EventIcon = ({ event: { kind, timeMs } }: EventIconProps): ReactElement => {
   const isSouthern = usePinStore((state) => state.primary.lat < 0);
-  if (kind === 'eclipse')
+  if (kind === 'eclipse' || kind === 'eclipseStart')
     return <EclipseIcon type={findEclipseAtTime(timeMs)?.type ?? 'partial'} size={SIZE} />;
   const appearance = APPEARANCES[kind];
   if ('isWaxing' in appearance)

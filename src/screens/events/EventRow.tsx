@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { openMapAtTime } from '@/actions/event-navigation';
 import { ListRow } from '@/components/controls/ListRow';
+import { EclipseBell } from '@/components/reminders/EclipseBell';
 import { ReminderBell } from '@/components/reminders/ReminderBell';
 import type { CalendarEvent } from '@/domain/events/calendar';
 import { describeEvent } from '@/helpers/describe-reminder';
@@ -26,7 +27,9 @@ export const EventRow = ({ event }: EventRowProps): ReactElement => {
       detail={details.join(' · ')}
       badge={event.kind === 'eclipse' && <VisibilityBadge localEclipse={event} />}
       value={<Countdown timeMs={event.timeMs} />}
-      accessory={<ReminderBell event={event} />}
+      accessory={
+        event.kind === 'eclipse' ? <EclipseBell localEclipse={event} /> : <ReminderBell event={event} />
+      }
       onPress={() => openMapAtTime(event.timeMs)}
     />
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
-import { Screen } from '@/components/layout/Screen';
+import { SegmentedScreen } from '@/components/layout/SegmentedScreen';
 import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePinName } from '@/hooks/use-pin-name';
@@ -24,15 +24,17 @@ export const EventsScreen = (): ReactElement => {
     label: t(`events.sections.${value}`),
   }));
   return (
-    <Screen kind="tab" title={t('common.tabs.events')} subtitle={subtitle}>
-      <View className="px-4 pb-2">
-        <SegmentedControl options={options} value={section} onChange={setSection} />
-      </View>
+    <SegmentedScreen
+      kind="tab"
+      title={t('common.tabs.events')}
+      subtitle={subtitle}
+      control={<SegmentedControl options={options} value={section} onChange={setSection} />}
+    >
       <View className="flex-1">
         {section === 'calendar' && <CalendarList />}
         {section === 'eclipses' && <EclipseList />}
         {section === 'reminders' && <ReminderList onBrowse={() => setSection('calendar')} />}
       </View>
-    </Screen>
+    </SegmentedScreen>
   );
 };

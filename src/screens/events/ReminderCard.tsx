@@ -9,7 +9,7 @@ import { ListRow } from '@/components/controls/ListRow';
 import { computeTriggerTimeMs, type ResolvedReminder } from '@/domain/reminders/reminder';
 import {
   createReminderPath,
-  describeEvent,
+  describeEventInstant,
   describeLead,
   describeTimeAndPlace,
 } from '@/helpers/describe-reminder';
@@ -28,7 +28,7 @@ export const ReminderCard = ({ reminder }: ReminderCardProps): ReactElement => {
   const services = useServices();
   const { stored, timeMs, occurs, placeName } = reminder;
   const hasPassed = computeTriggerTimeMs(timeMs, stored.leadMinutes) <= useCurrentMinuteMs();
-  const title = describeEvent(reminder);
+  const title = describeEventInstant(reminder);
   const lead = describeLead(stored.leadMinutes);
   const leadStatus = hasPassed ? t('reminders.triggerPassed', { lead }) : lead;
   return (
