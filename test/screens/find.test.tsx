@@ -289,6 +289,12 @@ describe('Milky Way nights', () => {
     expect(screen.getByText('No nights in the coming year')).toBeOnTheScreen();
   });
 
+  it('lead to the map where the core never rises', async () => {
+    await openMilkyWay({ getInitialPlace: () => ({ name: 'Tromsø', lat: 69.65, lon: 18.96 }) });
+    await press('Move the pin');
+    expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
+  });
+
   it('offer a lower altitude where the core stays below 10°', async () => {
     await openMilkyWay({});
     await press('Allow any altitude and direction');

@@ -23,6 +23,7 @@ const SKY_COLORS: Record<LightCondition, [top: string, bottom: string]> = {
 const STEP_CHOICES_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60];
 const STEP_COUNT = 3;
 const MIN_STEP_PX = 40;
+const LABEL_FONT_SIZE = 11;
 const SKY_ROTATION_RAD_PER_MINUTE = toRadians(0.25);
 
 /** The sky's color, and outlines of the disc over the next minutes. */
@@ -39,6 +40,9 @@ export const ShotSky = (props: SkyLayerProps): ReactElement => {
   const stepMinutes = STEP_CHOICES_MINUTES.find((minutes) => minutes >= minStepMinutes) ?? 60;
   const range = { startMs: timeMs, endMs: timeMs + STEP_COUNT * stepMinutes * MINUTE_MS };
   const points = projectPositions(camera, computePath(body, observer, range, STEP_COUNT + 1));
+  const markers = points
+    .map((point, index) => ({ ...point, minutes: index * stepMinutes }))
+    .filter(({ y, minutes }) => minutes > 0 && y > LABEL_FONT_SIZE);
 
   return (
     <Svg width={camera.width} height={camera.height}>
@@ -56,8 +60,8 @@ export const ShotSky = (props: SkyLayerProps): ReactElement => {
         strokeOpacity={0.3}
         strokeDasharray="1 4"
       />
-      {points.slice(1).map(({ x, y }, index) => (
-        <G key={index}>
+      {markers.map(({ x, y, minutes }) => (
+        <G key={minutes}>
           <Circle
             cx={x}
             cy={y}
@@ -72,9 +76,9 @@ export const ShotSky = (props: SkyLayerProps): ReactElement => {
             y={y + 4}
             fill={palette.primary}
             fontFamily={FONT_FAMILIES.medium}
-            fontSize={11}
+            fontSize={LABEL_FONT_SIZE}
           >
-            {t('shot.minutesLater', { minutes: (index + 1) * stepMinutes })}
+            {t('shot.minutesLater', { minutes })}
           </Text>
         </G>
       ))}

@@ -14,6 +14,8 @@ import { AZIMUTH_LIMITS_DEG, createNumberSchema, type NumberLimits } from './ali
 import { createRegionFilter } from './matching-ranges';
 
 export const CORE_ALTITUDE_LIMITS_DEG: NumberLimits = { min: 0, max: 89 };
+/** North of this latitude the galactic center, at a declination of −29°, never rises. */
+export const MAX_CORE_LATITUDE_DEG = 61.5;
 export const NIGHT_COUNT = 365;
 
 /** Neighboring nights share the ends of their altitude profiles, and a batch still fits in one slice. */

@@ -109,6 +109,8 @@ export const find = {
     emptyTitle: 'No nights in the coming year',
     emptyMessage:
       'From here the core never meets these limits in a dark, moonless sky. Lower the altitude, allow more directions, or move the pin south.',
+    tooFarNorth: 'This far north the core never rises in a dark sky. Try a place further south.',
+    movePin: 'Move the pin',
     widen: 'Allow any altitude and direction',
   },
 };

@@ -2,16 +2,13 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { showResultOnMap } from '@/actions/find';
-import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
-import { Icon } from '@/components/controls/Icon';
-import { EmptyState } from '@/components/layout/EmptyState';
 import { rankNights, searchMilkyWayNights, type ShootingNight } from '@/domain/search/milky-way-search';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useJob } from '@/hooks/use-job';
 import { useObserver } from '@/hooks/use-observer';
 import { t } from '@/i18n';
-import { updateFindState, useFindStore } from '@/stores/find.store';
+import { useFindStore } from '@/stores/find.store';
 import { usePinStore } from '@/stores/pin.store';
 
 import { toNumberText } from '../number-text';
@@ -22,6 +19,7 @@ import { useTodayDate } from '../use-today-date';
 import { MilkyWayForm } from './MilkyWayForm';
 import { NightCalendar } from './NightCalendar';
 import { NightRow } from './NightRow';
+import { NoNights } from './NoNights';
 
 /** Until this hour, "tonight" is the night that began yesterday. */
 const ROLLOVER_HOUR = 6;
@@ -65,22 +63,7 @@ export const MilkyWaySearch = (): ReactElement => {
 
   const renderListHeader = (): ReactElement => {
     if (!result) return <SearchProgress fraction={progress ?? 0} />;
-    if (result.length === 0) {
-      return (
-        <EmptyState
-          illustration={<Icon name="weather-night" size={48} />}
-          title={t('find.milkyWay.emptyTitle')}
-          message={t('find.milkyWay.emptyMessage')}
-        >
-          {(minAltitudeDeg > 0 || bearingRange !== null) && (
-            <ActionButton
-              label={t('find.milkyWay.widen')}
-              onPress={() => updateFindState({ milkyWayCriteria: { minAltitudeDeg: 0, bearingRange: null } })}
-            />
-          )}
-        </EmptyState>
-      );
-    }
+    if (result.length === 0) return <NoNights />;
     return (
       <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
         <AppText variant="heading" role="heading">
