@@ -14,6 +14,6 @@ const deleteExpiredRecords = async ({ repositories, getNowMs }: ServerDependenci
 export const scheduleCleanup = (server: FastifyInstance, dependencies: ServerDependencies): void => {
   const timer = setInterval(() => {
     deleteExpiredRecords(dependencies).catch((error) => server.log.error({ err: error }, 'Cleanup failed'));
-  }, HOUR_MS);
+  }, HOUR_MS).unref();
   server.addHook('onClose', async () => clearInterval(timer));
 };
