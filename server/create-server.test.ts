@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -121,6 +121,15 @@ describe('web companion', () => {
     const response = await get(`/${SCRIPT_NAME}`, { 'accept-encoding': 'gzip' });
     expect(gunzipSync(response.rawPayload).toString()).toBe(SCRIPT);
     expect(response.headers['cache-control']).toContain('immutable');
+  });
+
+  it("serves Apple's association file as JSON", async () => {
+    mkdirSync(path.join(webDirectory, '.well-known'));
+    writeFileSync(path.join(webDirectory, '.well-known/apple-app-site-association'), '{}');
+
+    const { headers } = await get('/.well-known/apple-app-site-association');
+
+    expect(headers['content-type']).toContain('application/json');
   });
 
   it('forbids inline scripts, framing and content sniffing', async () => {

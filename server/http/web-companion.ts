@@ -8,6 +8,9 @@ import { HttpError } from './errors';
 /** Expo puts a content hash in the name of every script, style sheet and asset. */
 const HASHED_FILE_NAME = /[0-9a-f]{32}/;
 
+/** JSON with no file extension. */
+const APPLE_ASSOCIATION_PATH = '/.well-known/apple-app-site-association';
+
 const isPageRequest = ({ method, headers }: FastifyRequest): boolean =>
   method === 'GET' && (headers.accept ?? '').includes('text/html');
 
@@ -27,6 +30,9 @@ export const registerWebCompanion = async (server: FastifyInstance, webDirectory
     cacheControl: false,
     setHeaders: (response, filePath) => response.setHeader('Cache-Control', getCacheControl(filePath)),
   });
+  server.get(APPLE_ASSOCIATION_PATH, (_request, reply) =>
+    reply.type('application/json').sendFile(APPLE_ASSOCIATION_PATH, { contentType: false }),
+  );
   // /locations is both an API route and a screen.
   server.addHook('onRequest', async (request, reply) => {
     const isScreen = request.routeOptions.url === '/locations' && !request.headers.authorization;
