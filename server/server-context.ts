@@ -37,6 +37,8 @@ export interface ServerOptions {
   mapTileOrigins?: string[];
   /** The absolute path of the web export. Without it only the API is served. */
   webDirectory?: string;
+  /** Renders forecast layers in the background. Otherwise the first request for a layer renders it. */
+  shouldPrerenderLayers?: boolean;
 }
 
 export type ServerContext = ServerDependencies & ServerOptions;

@@ -34,6 +34,7 @@ export const startServer = async (config: ServerConfig): Promise<FastifyInstance
       mapTileOrigins: config.MAP_TILE_ORIGINS,
       webDirectory: hasWebExport ? path.resolve(config.WEB_DIRECTORY) : undefined,
       rateLimits: { signInsPerHour: config.SIGN_INS_PER_HOUR, searchesPerMinute: config.SEARCHES_PER_MINUTE },
+      shouldPrerenderLayers: true,
       log: { level: config.LOG_LEVEL },
     },
   );

@@ -3,7 +3,11 @@ import { LRUCache } from 'lru-cache';
 import type { CloudRun } from '@/domain/forecast/cloud-run';
 import { findForecastRegion } from '@/domain/forecast/coverage';
 import { type ForecastLayer, NO_SCORE, type PinForecast } from '@/domain/forecast/protocol';
-import { FORECAST_REGION_BOUNDS, type ForecastRegionId } from '@/domain/forecast/regions';
+import {
+  FORECAST_REGION_BOUNDS,
+  FORECAST_REGION_IDS,
+  type ForecastRegionId,
+} from '@/domain/forecast/regions';
 import { computeScoreLayer } from '@/domain/forecast/score-layer';
 import { listUpcomingSunEvents, scoreSunEvent, type SunEventKey } from '@/domain/forecast/sun-events';
 import { runInSlices } from '@/domain/jobs/job';
@@ -12,9 +16,13 @@ import type { Coordinates } from '@/domain/types';
 
 import type { ForecastRepository } from '../repositories/forecast.repository';
 
+type StoredRun = CloudRun & { id: string };
+
 export interface Forecaster {
   getPinForecast: (coordinates: Coordinates, nowMs: number) => Promise<PinForecast>;
   getLayer: (regionId: ForecastRegionId, key: SunEventKey, nowMs: number) => Promise<ForecastLayer>;
+  /** Renders and caches the layers of the next three days, soonest first. An abort takes effect between layers. */
+  prerenderLayers: (nowMs: number, abortSignal: AbortSignal) => Promise<void>;
 }
 
 /** Holds every layer that can be requested at one time: two regions, two kinds and six dates. */
@@ -43,19 +51,39 @@ const renderLayer = async (
   };
 };
 
+/** A region's southern corners have its earliest and latest events, and no polar day. Most layers are listed twice. */
+const listUpcomingLayers = (nowMs: number): (SunEventKey & { regionId: ForecastRegionId })[] =>
+  FORECAST_REGION_IDS.flatMap((regionId) => {
+    const [west, south, east] = FORECAST_REGION_BOUNDS[regionId];
+    return [west, east]
+      .flatMap((lon) => listUpcomingSunEvents({ lat: south, lon }, nowMs))
+      .map((event) => ({ ...event, regionId }));
+  }).sort((a, b) => a.timeMs - b.timeMs);
+
 /** Keeps the current run and its layers in memory, and checks on each request that it is still current. */
 export const createForecaster = (repository: ForecastRepository): Forecaster => {
   const layers = new LRUCache<string, Promise<ForecastLayer>>({ max: MAX_CACHED_LAYER_COUNT });
   // Parallel requests share one load, and a failed load is not cached.
-  const runs = new LRUCache<string, CloudRun & { id: string }>({
+  const runs = new LRUCache<string, StoredRun>({
     max: 1,
     fetchMethod: async () => (await repository.findRun()) ?? undefined,
     ignoreFetchAbort: true,
   });
 
-  const loadRun = async (): Promise<(CloudRun & { id: string }) | undefined> => {
+  const loadRun = async (): Promise<StoredRun | undefined> => {
     const runId = await repository.findRunId();
     return runId ? runs.fetch(runId) : undefined;
+  };
+
+  const loadLayer = (
+    run: StoredRun,
+    regionId: ForecastRegionId,
+    key: SunEventKey,
+  ): Promise<ForecastLayer> => {
+    const cacheKey = [run.id, regionId, key.kind, key.date].join();
+    const layer = layers.get(cacheKey) ?? renderLayer(run, regionId, key);
+    layers.set(cacheKey, layer);
+    return layer;
   };
 
   return {
@@ -80,11 +108,16 @@ export const createForecaster = (repository: ForecastRepository): Forecaster => 
     getLayer: async (regionId, key, nowMs) => {
       const dayOffset = (Date.parse(key.date) - nowMs) / DAY_MS;
       const run = dayOffset > -2 && dayOffset < 4 && (await loadRun());
-      if (!run) return { status: 'noForecast' };
-      const cacheKey = [run.id, regionId, key.kind, key.date].join();
-      const layer = layers.get(cacheKey) ?? renderLayer(run, regionId, key);
-      layers.set(cacheKey, layer);
-      return layer;
+      return run ? loadLayer(run, regionId, key) : { status: 'noForecast' };
+    },
+
+    prerenderLayers: async (nowMs, abortSignal) => {
+      const run = await loadRun();
+      if (!run) return;
+      for (const { regionId, kind, date } of listUpcomingLayers(nowMs)) {
+        if (abortSignal.aborted) return;
+        await loadLayer(run, regionId, { kind, date });
+      }
     },
   };
 };
