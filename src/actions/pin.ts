@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '@/domain/geodesy/coordinates';
+import { computeSphericalDistanceM } from '@/domain/geodesy/spherical-distance';
 import { findTimeZoneId } from '@/domain/time/time-zone';
 import type { Coordinates } from '@/domain/types';
 import { t } from '@/i18n';
@@ -8,7 +9,7 @@ import type { Unsubscribe } from '@/services/device.service';
 import type { Services } from '@/services/services';
 import { mainCameraStore } from '@/stores/camera.store';
 import { getHomeLocation } from '@/stores/locations.store';
-import { usePinStore } from '@/stores/pin.store';
+import { selectObserverPosition, usePinStore } from '@/stores/pin.store';
 import { updateSettings, useSettingsStore } from '@/stores/settings.store';
 
 import { persistPreference } from './persist-preference';
@@ -23,9 +24,34 @@ const storedPinSchema = z.object({
   subjectHeightM: z.number().catch(0),
 });
 
-/** Sets the pin and its time zone. Called on every frame of a drag. */
-export const setPinPosition = ({ lat, lon }: Coordinates, placeName: string | null = null): void =>
-  usePinStore.setState({ primary: { lat, lon }, placeName, timeZoneId: findTimeZoneId({ lat, lon }) });
+/** Times change by a few seconds over this distance. */
+const RESAMPLE_DISTANCE_M = 2000;
+/** Longer than a slow frame, which must not count as a rest. */
+const REST_DURATION_MS = 250;
+
+let restTimer: ReturnType<typeof setTimeout> | undefined;
+
+const setPinPosition = ({ lat, lon }: Coordinates, placeName: string | null = null): void => {
+  clearTimeout(restTimer);
+  const primary = { lat, lon };
+  usePinStore.setState({ primary, sampledPosition: null, placeName, timeZoneId: findTimeZoneId(primary) });
+};
+
+/** Moves the pin for one frame of a drag. The day is recomputed when the pin has moved far, and when it rests. */
+export const dragPin = (primary: Coordinates): void => {
+  const sampledPosition = selectObserverPosition(usePinStore.getState());
+  if (computeSphericalDistanceM(sampledPosition, primary) > RESAMPLE_DISTANCE_M)
+    usePinStore.setState({
+      primary,
+      sampledPosition: primary,
+      placeName: null,
+      timeZoneId: findTimeZoneId(primary),
+    });
+  else usePinStore.setState({ primary, sampledPosition, placeName: null });
+
+  clearTimeout(restTimer);
+  restTimer = setTimeout(() => setPinPosition(primary), REST_DURATION_MS);
+};
 
 /** Records the pin's position as the one that undo returns to. */
 export const rememberPin = (): void =>

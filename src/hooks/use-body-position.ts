@@ -9,11 +9,18 @@ export interface BodyPosition extends TimedPosition {
   isUp: boolean;
 }
 
+export const computeBodyPosition = (body: Body, observer: Observer, timeMs: number): BodyPosition => ({
+  ...computePosition(body, observer, timeMs),
+  isUp: isBodyUp(body, observer, timeMs),
+});
+
 /** Returns the position at the selected time. The caller re-renders on every frame of a scrub: keep it small. */
-export const useObservedPosition = (body: Body, observer: Observer): BodyPosition => {
-  const timeMs = useTimeStore((state) => state.selectedTimeMs);
-  return { ...computePosition(body, observer, timeMs), isUp: isBodyUp(body, observer, timeMs) };
-};
+export const useObservedPosition = (body: Body, observer: Observer): BodyPosition =>
+  computeBodyPosition(
+    body,
+    observer,
+    useTimeStore((state) => state.selectedTimeMs),
+  );
 
 /** Returns useObservedPosition for the observer at the pin. */
 export const useBodyPosition = (body: Body): BodyPosition => useObservedPosition(body, useObserver());

@@ -1,7 +1,7 @@
 import { computeDeclinationDeg } from '@/domain/geodesy/declination';
 import { DAY_MS } from '@/domain/time/durations';
 import { memoizeLast } from '@/helpers/memoize-last';
-import { usePinStore } from '@/stores/pin.store';
+import { selectObserverPosition, usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useTimeStore } from '@/stores/time.store';
 
@@ -15,14 +15,13 @@ const useModelTimeMs = (): number =>
 
 /** Returns the declination at the pin on the selected date, positive east. */
 export const useDeclinationDeg = (): number =>
-  getDeclinationDeg(
-    usePinStore((state) => state.primary),
-    useModelTimeMs(),
-  );
+  getDeclinationDeg(usePinStore(selectObserverPosition), useModelTimeMs());
 
 /** Returns the angle between the chosen north reference and true north, or null when it is true north. */
 export const useNorthOffsetDeg = (): number | null => {
   const isMagnetic = useSettingsStore((state) => state.northRef === 'magnetic');
   const timeMs = useModelTimeMs();
-  return usePinStore((state) => (isMagnetic ? getDeclinationDeg(state.primary, timeMs) : null));
+  return usePinStore((state) =>
+    isMagnetic ? getDeclinationDeg(selectObserverPosition(state), timeMs) : null,
+  );
 };

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { createLineOfSightQuery, type LineOfSight, type Subject } from '@/domain/terrain/line-of-sight';
 import { usePinStore } from '@/stores/pin.store';
 
-import { useObserver } from './use-observer';
+import { useRestingObserver } from './use-observer';
 import { type TerrainResult, useTerrainQuery } from './use-terrain-query';
 
 /** Returns the secondary pin with the subject's height, or null when there is no such pin. */
@@ -15,9 +15,12 @@ export const useSubject = (): Subject | null => {
 
 /** Analyzes the line between the two pins. */
 export const useLineOfSight = (): TerrainResult<LineOfSight> => {
-  const observer = useObserver();
+  const observer = useRestingObserver();
   const subject = useSubject();
   return useTerrainQuery(
-    useMemo(() => subject && (() => createLineOfSightQuery(observer, subject)), [observer, subject]),
+    useMemo(
+      () => observer && subject && (() => createLineOfSightQuery(observer, subject)),
+      [observer, subject],
+    ),
   );
 };

@@ -1,6 +1,6 @@
 import type { Coordinates, Observer } from '@/domain/types';
 import { memoizeLast } from '@/helpers/memoize-last';
-import { usePinStore } from '@/stores/pin.store';
+import { selectObserverPosition, usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
 const getObserver = memoizeLast(
@@ -14,7 +14,13 @@ const getObserver = memoizeLast(
 /** Returns the observer at the pin. Every caller gets the same object until the pin or a setting changes. */
 export const useObserver = (): Observer =>
   getObserver(
-    usePinStore((state) => state.primary),
+    usePinStore(selectObserverPosition),
     useSettingsStore((state) => state.observerHeightM),
     useSettingsStore((state) => state.refraction),
   );
+
+/** Returns null during a drag, for results that change within meters, such as those from terrain. */
+export const useRestingObserver = (): Observer | null => {
+  const observer = useObserver();
+  return usePinStore((state) => state.sampledPosition === null) ? observer : null;
+};

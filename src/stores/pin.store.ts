@@ -4,6 +4,8 @@ import type { Coordinates } from '@/domain/types';
 
 export interface PinState {
   primary: Coordinates;
+  /** During a drag, the recent position for which times and directions are shown. Null while the pin rests. */
+  sampledPosition: Coordinates | null;
   /** The name of the place that the pin was sent to. Null once the pin is moved by hand. */
   placeName: string | null;
   secondary: Coordinates | null;
@@ -16,9 +18,14 @@ export interface PinState {
 
 export const usePinStore = create<PinState>(() => ({
   primary: { lat: 0, lon: 0 },
+  sampledPosition: null,
   placeName: null,
   secondary: null,
   subjectHeightM: 0,
   timeZoneId: 'Etc/GMT',
   previous: null,
 }));
+
+/** Returns the position for which times and directions are computed. */
+export const selectObserverPosition = ({ sampledPosition, primary }: PinState): Coordinates =>
+  sampledPosition ?? primary;

@@ -52,8 +52,8 @@ describe('night mode', () => {
   it('draws the line of the galactic center in place of the sun’s', async () => {
     await openNightMode();
 
-    expect(getOverlayFeatures('galacticCenter-line')).toHaveLength(1);
-    expect(getOverlayFeatures('sun-line')).toBeNull();
+    expect(getOverlayFeatures('night-lines')).toHaveLength(1);
+    expect(getOverlayFeatures('day-lines')).toBeNull();
   });
 
   it('turns the dome with the map', async () => {

@@ -142,6 +142,13 @@ describe('line of sight', () => {
     expect(usePinStore.getState().secondary.lat).toBeGreaterThan(BEHIND_RIDGE.lat);
   });
 
+  it('shows no verdict for the old position while the primary pin is dragged', async () => {
+    await renderTerrainApp();
+    await openLineOfSight();
+    await drag('primary-pin', { absoluteX: 200, absoluteY: 300 }, { absoluteX: 200, absoluteY: 290 });
+    expect(getPanel().queryByText(/^Blocked at/)).toBeNull();
+  });
+
   it('swaps the pins', async () => {
     await renderTerrainApp();
     await openLineOfSight();

@@ -14,6 +14,10 @@ export const getOverlayFeatures = (overlayId) =>
   screen.UNSAFE_queryAllByType(ShapeSource).find(({ props }) => props.id === overlayId)?.props.shape
     .features ?? null;
 
+/** Returns the sun's, the moon's or the shadow's line at the selected time. */
+export const findDayLine = (kind) =>
+  getOverlayFeatures('day-lines').find(({ properties }) => properties.kind === kind);
+
 export const longPressMap = async (lat, lon) => {
   act(() => getMapView().props.onLongPress({ geometry: { type: 'Point', coordinates: [lon, lat] } }));
   await advanceTime();

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useRef } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { projectToViewport, type ScreenPoint, unprojectFromViewport } from '@/domain/geodesy/map-camera';
@@ -11,9 +10,9 @@ import { useLatestCallback } from '@/hooks/use-latest-callback';
 import { useServices } from '@/hooks/use-services';
 import type { ColorToken } from '@/theme/palette';
 
-import { PinShape } from '../drawings/PinShape';
 import { AnchoredOverlay } from './AnchoredOverlay';
 import { useCameraStore } from './camera-context';
+import { PinHandle } from './PinHandle';
 
 const TIP_ANCHOR = { x: 0.5, y: 1 };
 const LIFT_PX = 10;
@@ -83,24 +82,10 @@ export const DraggablePin = ({
     () => Gesture.Simultaneous(pan, Gesture.LongPress().enabled(!isLocked).minDuration(HOLD_DURATION_MS)),
     [pan, isLocked],
   );
-  const liftStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -liftPx.get() }] }));
 
   return (
     <AnchoredOverlay coordinates={coordinates} anchor={TIP_ANCHOR} interaction={isLocked ? 'press' : 'drag'}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={label}
-          collapsable={false}
-          className="h-14 w-12 items-center justify-end"
-        >
-          <View className="absolute -bottom-0.5 h-1 w-2.5 rounded-full bg-input/70" />
-          <Animated.View style={liftStyle}>
-            <PinShape color={color} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <PinHandle gesture={gesture} liftPx={liftPx} color={color} label={label} />
     </AnchoredOverlay>
   );
 };

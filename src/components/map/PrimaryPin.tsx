@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { rememberPin, setPinPosition } from '@/actions/pin';
+import { dragPin, rememberPin } from '@/actions/pin';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
@@ -15,6 +15,6 @@ export const PrimaryPin = (): ReactElement => (
     label={t('map.pin')}
     isLocked={useSettingsStore((state) => state.isPinLocked)}
     onDragStart={rememberPin}
-    onDrag={setPinPosition}
+    onDrag={dragPin}
   />
 );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -11,14 +11,47 @@ import { computeMetersPerPixel } from '@/domain/geodesy/map-camera';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/i18n';
+import type { ColorToken } from '@/theme/palette';
 
 import { layOutEventLabels } from './event-label-layout';
 import { useEventLabels } from './use-event-labels';
 
+interface EventLabelProps {
+  label: string;
+  color: ColorToken;
+  timeMs: number;
+  widthPx: number;
+}
+
+const EventLabel = memo(function EventLabel({
+  label,
+  color,
+  timeMs,
+  widthPx,
+}: EventLabelProps): ReactElement {
+  const palette = usePalette();
+  const time = useFormatter().formatTime(timeMs);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('map.goToEvent', { event: label, time })}
+      onPress={() => selectTime(timeMs)}
+      className="h-11 justify-center active:opacity-70"
+    >
+      <View
+        className="h-6 items-center justify-center rounded-full border bg-surface"
+        style={{ width: widthPx, borderColor: palette[color] }}
+      >
+        <AppText variant="caption" color={color} allowFontScaling={false}>
+          {time}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+});
+
 /** The time of each rise and set, on its line. A tap selects that time. */
 export const EventLabels = (): ReactElement => {
-  const palette = usePalette();
-  const { formatTime } = useFormatter();
   const { events, layoutInput } = useEventLabels();
   const { pin, labelWidthPx } = layoutInput;
   const radiiPx = useCamera(useShallow((frame) => layOutEventLabels(frame, layoutInput).radiiPx));
@@ -35,21 +68,7 @@ export const EventLabels = (): ReactElement => {
             coordinates={computeDestination(pin, azimuthDeg, radiusPx * metersPerPixel)}
             interaction="press"
           >
-            <Pressable
-              role="button"
-              aria-label={t('map.goToEvent', { event: label, time: formatTime(timeMs) })}
-              onPress={() => selectTime(timeMs)}
-              className="h-11 justify-center active:opacity-70"
-            >
-              <View
-                className="h-6 items-center justify-center rounded-full border bg-surface"
-                style={{ width: labelWidthPx, borderColor: palette[color] }}
-              >
-                <AppText variant="caption" color={color} allowFontScaling={false}>
-                  {formatTime(timeMs)}
-                </AppText>
-              </View>
-            </Pressable>
+            <EventLabel label={label} color={color} timeMs={timeMs} widthPx={labelWidthPx} />
           </AnchoredOverlay>
         );
       })}

@@ -4,7 +4,7 @@ import { useSettingsStore } from '@/stores/settings.store';
 
 import type { HorizonEvent } from '../horizon-events';
 import { useShowsPlanOverlays } from '../layout/use-panel-state';
-import { useHorizonEvents } from '../use-map-bodies';
+import { useHorizonEvents } from '../use-horizon-events';
 import type { EventLabelInput } from './event-label-layout';
 import { useLabelObstacles } from './use-label-obstacles';
 import { useTimeLabelWidthPx } from './use-time-label-width';

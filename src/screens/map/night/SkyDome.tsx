@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { AnchoredOverlay } from '@/components/map/AnchoredOverlay';
 import { useCamera, useCameraStore } from '@/components/map/camera-context';
 import { createCompassMarks, createHorizonLine } from '@/components/sky/sky-guides';
 import { SkyCanvas } from '@/components/sky/SkyCanvas';
@@ -13,9 +12,9 @@ import { createDomeCamera, type SkyCamera } from '@/domain/sky/sky-camera';
 import { useNorthOffsetDeg } from '@/hooks/use-declination';
 import { useObserver } from '@/hooks/use-observer';
 import { t } from '@/i18n';
-import { usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
+import { PinAnchor } from '../overlays/PinAnchor';
 import { useCoveredRects } from './use-covered-rects';
 
 /** Holds the labels and markers on the horizon. */
@@ -58,7 +57,7 @@ export const SkyDome = (): ReactElement => {
   const coveredRects = useCoveredRects(sizePx);
 
   return (
-    <AnchoredOverlay coordinates={usePinStore((state) => state.primary)} interaction="none">
+    <PinAnchor>
       <View
         accessible
         role="img"
@@ -75,6 +74,6 @@ export const SkyDome = (): ReactElement => {
           coveredRects={coveredRects}
         />
       </View>
-    </AnchoredOverlay>
+    </PinAnchor>
   );
 };

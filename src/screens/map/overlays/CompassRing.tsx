@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Ellipse, Path, Text as SvgText } from 'react-native-svg';
 
-import { AnchoredOverlay } from '@/components/map/AnchoredOverlay';
 import { useCamera } from '@/components/map/camera-context';
 import type { BodyPlan } from '@/domain/astronomy/day-plan';
 import { toRadians } from '@/domain/math/angles';
@@ -13,10 +12,10 @@ import { useDayPlan } from '@/hooks/use-day-plan';
 import { useNorthOffsetDeg } from '@/hooks/use-declination';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/i18n';
-import { usePinStore } from '@/stores/pin.store';
 import { FONT_FAMILIES } from '@/theme/typography';
 
 import { BELOW_HORIZON_OPACITY } from './azimuth-lines';
+import { PinAnchor } from './PinAnchor';
 import { computeRingRadiusPx, projectOntoRing, type RingView } from './ring-geometry';
 
 const MARGIN_PX = 22;
@@ -93,7 +92,7 @@ export const CompassRing = ({ bodies }: CompassRingProps): ReactElement => {
   const ellipse = { rx: view.radiusPx, ry: view.radiusPx * Math.cos(toRadians(view.pitchDeg)) };
 
   return (
-    <AnchoredOverlay coordinates={usePinStore((state) => state.primary)} interaction="none">
+    <PinAnchor>
       <View
         aria-hidden
         pointerEvents="none"
@@ -139,6 +138,6 @@ export const CompassRing = ({ bodies }: CompassRingProps): ReactElement => {
           <BodyMarker key={body} body={body} view={view} />
         ))}
       </View>
-    </AnchoredOverlay>
+    </PinAnchor>
   );
 };

@@ -5,7 +5,7 @@ import { VectorOverlay } from '@/components/map/VectorOverlay';
 import { usePalette } from '@/hooks/use-palette';
 import { usePinStore } from '@/stores/pin.store';
 
-import { useHorizonEvents } from '../use-map-bodies';
+import { useHorizonEvents } from '../use-horizon-events';
 import { createAzimuthLayers, createAzimuthLine } from './azimuth-lines';
 
 const OVERLAY_ID = 'event-lines';
@@ -15,7 +15,9 @@ export const EventLines = (): ReactElement => {
   const palette = usePalette();
   const pin = usePinStore((state) => state.primary);
   const azimuthLines = useHorizonEvents().flatMap(({ position, color }) =>
-    position ? [createAzimuthLine(pin, position.azimuthDeg, palette[color])] : [],
+    position
+      ? [createAzimuthLine(pin, position.azimuthDeg, { kind: 'event', color: palette[color], opacity: 1 })]
+      : [],
   );
   const layers = useMemo(() => createAzimuthLayers(OVERLAY_ID, palette, 'solid'), [palette]);
   return <VectorOverlay id={OVERLAY_ID} data={createFeatureCollection(azimuthLines)} layers={layers} />;

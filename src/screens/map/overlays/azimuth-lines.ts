@@ -2,29 +2,33 @@ import type { Feature } from 'geojson';
 
 import { createGeodesicLine } from '@/components/map/geodesic-line';
 import type { OverlayLayer } from '@/components/map/map-props';
-import type { Coordinates } from '@/domain/types';
+import type { Body, Coordinates } from '@/domain/types';
 import type { Palette } from '@/theme/palette';
 
 const LINE_LENGTH_M = 5_000_000;
 
 export const BELOW_HORIZON_OPACITY = 0.4;
 
+export type LineStyle = 'solid' | 'dashed';
+
+interface AzimuthLineProperties {
+  kind: Body | 'event';
+  color: string;
+  opacity: number;
+}
+
 export const createAzimuthLine = (
   origin: Coordinates,
   azimuthDeg: number,
-  color: string,
-  opacity = 1,
-): Feature => createGeodesicLine(origin, azimuthDeg, LINE_LENGTH_M, { color, opacity });
+  properties: AzimuthLineProperties,
+): Feature => createGeodesicLine(origin, azimuthDeg, LINE_LENGTH_M, properties);
 
 /** A dark casing keeps the colored line legible on a light map. */
-export const createAzimuthLayers = (
-  id: string,
-  palette: Palette,
-  lineStyle: 'solid' | 'dashed',
-): OverlayLayer[] => [
+export const createAzimuthLayers = (id: string, palette: Palette, lineStyle: LineStyle): OverlayLayer[] => [
   {
     id: `${id}-casing`,
     type: 'line',
+    filter: ['has', 'color'],
     paint: {
       'line-color': palette.screen,
       'line-width': lineStyle === 'solid' ? 4.5 : 3.5,
@@ -34,6 +38,7 @@ export const createAzimuthLayers = (
   {
     id,
     type: 'line',
+    filter: ['has', 'color'],
     paint: {
       'line-color': ['get', 'color'],
       'line-opacity': ['get', 'opacity'],

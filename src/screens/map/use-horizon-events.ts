@@ -1,13 +1,9 @@
 import { useMemo } from 'react';
 
-import type { Body } from '@/domain/types';
-
 import { type HorizonEvent, listHorizonEvents } from './horizon-events';
 import { usePinTimelineSource } from './timeline/timeline-source';
 
-/** Returns the bodies that the map and the timeline draw. */
-export const useMapBodies = (): Body[] => usePinTimelineSource().bodies;
-
+/** Returns the rises and sets of the bodies that the timeline draws. */
 export const useHorizonEvents = (): HorizonEvent[] => {
   const { plan, bodies } = usePinTimelineSource();
   return useMemo(() => listHorizonEvents(plan, bodies), [plan, bodies]);
