@@ -1,4 +1,5 @@
-// Starts the stand-in server and the Expo bundler. Usage: npm run dev -- [--port N]
+// Starts the stand-in server and the Expo bundler. Usage: npm run dev -- [--port N] [--release]
+// --release serves the bundle as a release build compiles it, for timing.
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
@@ -6,8 +7,11 @@ import { DEFAULT_BUNDLER_PORT, getStandInPort } from './ports';
 import { createStandInServer } from './stand-in-server';
 
 const startDevelopment = async (): Promise<void> => {
-  const { port } = parseArgs({
-    options: { port: { type: 'string', default: String(DEFAULT_BUNDLER_PORT) } },
+  const { port, release } = parseArgs({
+    options: {
+      port: { type: 'string', default: String(DEFAULT_BUNDLER_PORT) },
+      release: { type: 'boolean' },
+    },
   }).values;
   const server = await createStandInServer();
   // A phone on the same network must be able to reach it.
@@ -23,7 +27,14 @@ Ridgelight is starting.
 
   const bundler = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', '--dev-client', '--port', port],
+    [
+      require.resolve('expo/bin/cli'),
+      'start',
+      '--dev-client',
+      '--port',
+      port,
+      ...(release ? ['--no-dev', '--minify'] : []),
+    ],
     {
       cwd: __dirname,
       stdio: 'inherit',

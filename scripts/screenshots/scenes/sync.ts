@@ -4,26 +4,14 @@ import type { Page } from 'playwright-core';
 
 import type { RemoteLocation } from '@/domain/sync/protocol';
 
-import { getStandInPort } from '../../../dev/ports';
 import { LONG_NAME, pressButton, type Scene } from '../scene';
+import { getStandInUrl, requestSignInCode } from '../sign-in';
 
 const REFUSED_REQUEST = /Failed to load resource/;
 
-const getStandInUrl = (page: Page): string =>
-  `http://localhost:${getStandInPort(Number(new URL(page.url()).port))}`;
-
-/** Each scene has its own address, so that it starts with an empty account and no used-up limit. */
-const requestCode = async (page: Page): Promise<string> => {
-  const email = `photographer.${randomUUID().slice(0, 4)}@example.com`;
-  await page.getByLabel('Email address').fill(email);
-  await pressButton(page, 'Email me a code');
-  await page.getByLabel('Six-digit code').waitFor();
-  return (await (await page.request.get(`${getStandInUrl(page)}/dev/codes/${email}`)).json()).code;
-};
-
 /** Signs in to an account in which two other devices have edited one location. Resolves to the token. */
 const signInWithConflict = async (page: Page): Promise<string> => {
-  const code = await requestCode(page);
+  const code = await requestSignInCode(page);
   const verification = page.waitForResponse(
     (response) => response.url().endsWith('/auth/verify') && response.status() === 200,
   );
@@ -73,7 +61,8 @@ export const scenes: Scene[] = [
   {
     name: 'account-code',
     path: '/account',
-    prepare: async (page) => page.getByLabel('Six-digit code').fill((await requestCode(page)).slice(0, 4)),
+    prepare: async (page) =>
+      page.getByLabel('Six-digit code').fill((await requestSignInCode(page)).slice(0, 4)),
   },
   {
     name: 'account-wrong-code',
@@ -82,7 +71,7 @@ export const scenes: Scene[] = [
     prepare: async (page) => {
       await page
         .getByLabel('Six-digit code')
-        .fill((await requestCode(page)) === '000000' ? '111111' : '000000');
+        .fill((await requestSignInCode(page)) === '000000' ? '111111' : '000000');
       await page.getByText(/wrong or has expired/).waitFor();
     },
   },
