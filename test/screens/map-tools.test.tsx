@@ -31,6 +31,11 @@ const settle = async (callback) => {
   await advanceTime();
 };
 
+const reportLoadError = async () => {
+  await settle(getMapView().props.onMapLoadingError);
+  await advanceTime(1000);
+};
+
 describe('map types', () => {
   it.each([
     ['Satellite', 'satellite-v9'],
@@ -90,7 +95,7 @@ describe('a style that does not load', () => {
       loadsStyle: false,
       services: { connectivity: createFakeConnectivity(false) },
     });
-    await settle(getMapView().props.onMapLoadingError);
+    await reportLoadError();
     return app;
   };
 
@@ -119,7 +124,7 @@ describe('a style that does not load', () => {
 
   it('can be retried after a refused token', async () => {
     await renderApp({ loadsStyle: false });
-    await settle(getMapView().props.onMapLoadingError);
+    await reportLoadError();
 
     await press('Map unavailable · Retry');
 
@@ -137,7 +142,17 @@ describe('a loaded style', () => {
   it('stays when a tile fails', async () => {
     await renderApp();
 
+    await reportLoadError();
+
+    expect(getMapView().props.styleURL).toBe(STREETS_URL);
+  });
+
+  it('stays when a tile failed just before it loaded', async () => {
+    await renderApp({ loadsStyle: false });
     await settle(getMapView().props.onMapLoadingError);
+
+    await settle(getMapView().props.onDidFinishLoadingStyle);
+    await advanceTime(1000);
 
     expect(getMapView().props.styleURL).toBe(STREETS_URL);
   });

@@ -10,6 +10,8 @@ import type { MapCanvasProps } from './map-props';
 
 /** Overlays wait for a loaded style, so a stalled request must not hold them back for long. */
 const STYLE_TIMEOUT_MS = 8000;
+/** The native SDK reports a missing tile or sprite as a load error too, even before the style has loaded. */
+const ERROR_GRACE_MS = 1000;
 const SPINNER_DELAY_MS = 700;
 
 interface StyleFallback extends Pick<MapCanvasProps, 'onStyleLoad' | 'onLoadError' | 'onLoadingChange'> {
@@ -26,6 +28,7 @@ export const useStyleFallback = (
   const hasFailed = failure?.style === requestedStyle && failure.attemptCount === attemptCount;
   const isRequested = requestedStyle !== null && !hasFailed;
   const isPendingRef = useRef(false);
+  const errorTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const spinnerTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const reportFailure = useLatestCallback(() => {
@@ -51,6 +54,7 @@ export const useStyleFallback = (
     const timer = setTimeout(reportFailure, STYLE_TIMEOUT_MS);
     return () => {
       clearTimeout(timer);
+      clearTimeout(errorTimerRef.current);
       handleLoadingChange(false);
     };
   }, [requestedStyle, isRequested, reportFailure, handleLoadingChange]);
@@ -69,7 +73,10 @@ export const useStyleFallback = (
     onStyleLoad: () => {
       isPendingRef.current = false;
     },
-    onLoadError: reportFailure,
+    onLoadError: () => {
+      clearTimeout(errorTimerRef.current);
+      errorTimerRef.current = setTimeout(reportFailure, ERROR_GRACE_MS);
+    },
     onLoadingChange: handleLoadingChange,
   };
 };
