@@ -30,7 +30,7 @@ export const CREDITS: Credit[] = [
   {
     subject: 'Solar eclipses',
     source: 'Eclipse Predictions by Fred Espenak, NASA’s GSFC, through astronomy-bundle',
-    license: 'Free with credit, MIT',
+    license: 'Free to reproduce with this acknowledgment; MIT',
   },
   { subject: 'Place names', source: 'GeoNames', license: 'CC BY 4.0' },
   { subject: 'Outlines and natural feature names', source: 'Natural Earth', license: 'Public domain' },
@@ -47,6 +47,6 @@ export const CREDITS: Credit[] = [
     source: 'Modelled from NASA’s 2012 VIIRS night lights and GeoNames populations',
     license: 'Public domain and CC BY 4.0',
   },
-  { subject: 'Typeface', source: 'Inter by Rasmus Andersson', license: 'SIL OFL 1.1' },
+  { subject: 'Typeface', source: 'Inter, © 2020 The Inter Project Authors', license: 'SIL OFL 1.1' },
   { subject: 'Icons', source: 'Material Design Icons by Pictogrammers', license: 'Apache 2.0' },
 ];
