@@ -8,8 +8,8 @@ import { createSite } from './site';
 
 /** Geometric sun altitudes. */
 export const ASTRONOMICAL_TWILIGHT_DEG = -18;
-export const NAUTICAL_TWILIGHT_DEG = -12;
-export const CIVIL_TWILIGHT_DEG = -6;
+const NAUTICAL_TWILIGHT_DEG = -12;
+const CIVIL_TWILIGHT_DEG = -6;
 export const GOLDEN_HOUR_MIN_DEG = -4;
 export const GOLDEN_HOUR_MAX_DEG = 6;
 

@@ -13,7 +13,7 @@ export interface SunEventKey {
   date: string;
 }
 
-export const FORECAST_DURATION_MS = 3 * DAY_MS;
+const FORECAST_DURATION_MS = 3 * DAY_MS;
 
 /** The color lasts beyond the event, so it stays listed for this long. */
 const AFTERGLOW_MS = HOUR_MS / 2;
