@@ -147,6 +147,20 @@ it('opens the map at a match of the visual search', async () => {
   expect(await page.getByRole('switch', { name: 'Follow the current time' }).isChecked()).toBe(false);
 });
 
+it('starts in a second tab on retry, once the first tab is closed', async () => {
+  const firstTab = await openProfile('/settings');
+  await waitForText(firstTab, 'Units');
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(firstTab.url());
+  await waitForText(secondTab, 'Ridgelight is open in another tab');
+  await firstTab.close();
+
+  await press(secondTab, 'Try again');
+
+  await waitForText(secondTab, 'Units');
+  expect(await secondTab.getByRole('button', { name: 'Try again' }).count()).toBe(0);
+});
+
 it('offers no purchase on the paywall', async () => {
   const page = await openProfile('/forecast');
   await waitForText(page, 'Purchasing is not available in this build.');

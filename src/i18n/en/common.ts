@@ -28,7 +28,7 @@ export const common = {
     startupMessage:
       'Nothing has been changed or deleted. Check that there is free storage and that Ridgelight is up to date, then try again.',
     secondTabTitle: 'Ridgelight is open in another tab',
-    secondTabMessage: 'Close the other tab, then reload this one.',
+    secondTabMessage: 'Close the other tab, then try again.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your saved data is safe. Try again to return to your plan.',
   },

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,46 +10,39 @@ import { ScreenScrollView } from '@/components/layout/Screen';
 import { t } from '@/i18n';
 
 interface FailureScreenProps {
-  title: string;
-  message: string;
-  error: unknown;
+  cause: 'crash' | 'startup' | 'secondTab';
+  errorText?: string;
   onRetry: () => void;
 }
 
-const FailureScreen = ({ title, message, error, onRetry }: FailureScreenProps): ReactElement => (
+const FailureScreen = ({ cause, errorText, onRetry }: FailureScreenProps): ReactElement => (
   <View className="flex-1 bg-screen">
     <ScreenScrollView>
-      <EmptyState title={title} message={message}>
+      <EmptyState title={t(`common.failure.${cause}Title`)} message={t(`common.failure.${cause}Message`)}>
         <ActionButton label={t('common.retry')} icon="refresh" onPress={onRetry} />
-        <AppText variant="caption" color="secondary" selectable numberOfLines={4} className="text-center">
-          {String(error)}
-        </AppText>
+        {errorText ? (
+          <AppText variant="caption" color="secondary" selectable numberOfLines={4} className="text-center">
+            {errorText}
+          </AppText>
+        ) : null}
       </EmptyState>
     </ScreenScrollView>
   </View>
 );
 
 export const CrashScreen = ({ error, retry }: ErrorBoundaryProps): ReactElement => (
-  <FailureScreen
-    title={t('common.failure.crashTitle')}
-    message={t('common.failure.crashMessage')}
-    error={error}
-    onRetry={() => void retry()}
-  />
+  <FailureScreen cause="crash" errorText={String(error)} onRetry={() => void retry()} />
 );
 
-export const StartupFailureScreen = ({
-  error,
-  onRetry,
-}: Pick<FailureScreenProps, 'error' | 'onRetry'>): ReactElement => {
-  // A browser lets one tab at a time hold the database file.
-  const cause = String(error).includes('NoModificationAllowedError') ? 'secondTab' : 'startup';
-  return (
-    <FailureScreen
-      title={t(`common.failure.${cause}Title`)}
-      message={t(`common.failure.${cause}Message`)}
-      error={error}
-      onRetry={onRetry}
-    />
+interface StartupFailureScreenProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export const StartupFailureScreen = ({ error, onRetry }: StartupFailureScreenProps): ReactElement =>
+  // A browser lets one tab at a time hold the database file. expo-sqlite opens it only once for each page load.
+  String(error).includes('NoModificationAllowedError') ? (
+    <FailureScreen cause="secondTab" onRetry={() => void reloadAppAsync()} />
+  ) : (
+    <FailureScreen cause="startup" errorText={String(error)} onRetry={onRetry} />
   );
-};
