@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { Location } from '@/domain/locations/location';
-import { removeConflictSuffix } from '@/domain/sync/conflict-name';
+import { restoreCopyName } from '@/domain/sync/conflict-name';
 import { t } from '@/i18n';
 import type { Services } from '@/services/services';
 import type { OwnerAccountId } from '@/storage/location.repository';
@@ -44,7 +44,7 @@ const writeChoice = (
 ): Promise<Location[]> => {
   if (choice === 'both') return conflictRepository.detachCopy(owner, copy);
   const nowIso = new Date().toISOString();
-  const promoted = { ...copy, name: removeConflictSuffix(copy.name), updatedAt: nowIso };
+  const promoted = { ...copy, name: restoreCopyName(copy.name, original?.name), updatedAt: nowIso };
   if (!original) return conflictRepository.detachCopy(owner, promoted);
   // The original keeps its id, which reminders refer to.
   return locationRepository.writeLocations(owner, [

@@ -5,6 +5,7 @@ import { goBack } from '@/actions/navigation';
 import { type Conflict, type ConflictChoice, settleConflict } from '@/actions/sync/conflicts';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
+import { restoreCopyName } from '@/domain/sync/conflict-name';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 
@@ -17,7 +18,8 @@ interface ConflictChoicesProps {
 export const ConflictChoices = ({ conflict }: ConflictChoicesProps): ReactElement => {
   const services = useServices();
   const [isWriting, setIsWriting] = useState(false);
-  const { copy, original } = conflict;
+  const { original } = conflict;
+  const copy = { ...conflict.copy, name: restoreCopyName(conflict.copy.name, original?.name) };
 
   const applyChoice = async (choice: ConflictChoice): Promise<void> => {
     setIsWriting(true);

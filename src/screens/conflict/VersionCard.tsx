@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
 import type { Location } from '@/domain/locations/location';
-import { removeConflictSuffix } from '@/domain/sync/conflict-name';
 import { describeSyncAge } from '@/helpers/describe-sync-age';
 import { formatCoordinates, PRECISE_COORDINATE_DIGIT_COUNT } from '@/helpers/format-angle';
 import { t } from '@/i18n';
@@ -13,7 +12,7 @@ import { useTimeStore } from '@/stores/time.store';
 const FIELDS = ['name', 'coordinates', 'notes'] as const;
 
 const describeFields = (location: Location): Record<(typeof FIELDS)[number], string> => ({
-  name: removeConflictSuffix(location.name),
+  name: location.name,
   coordinates: formatCoordinates(location, PRECISE_COORDINATE_DIGIT_COUNT),
   notes: location.notes || t('sync.conflict.noNotes'),
 });
