@@ -21,3 +21,5 @@ export const showToast = (content: ToastContent): void =>
     props: content,
     visibilityTime: content.action || content.message ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
+
+export const hideToast = (): void => Toast.hide();

@@ -5,9 +5,9 @@ import { t } from '@/i18n';
 
 import { describeOffset } from './describe-offset';
 
-/** Describes typed coordinates so that swapped or mistyped numbers stand out: "Near Interlaken · 12.4 km NE". */
+/** Names the nearest town and the offset from the pin, which reveal swapped or mistyped coordinates. */
 export const describeSurroundings = (pin: Coordinates, coordinates: Coordinates, units: Units): string => {
-  const offset = describeOffset(pin, coordinates, units);
+  const offset = describeOffset(pin, coordinates, units, 'distanceFromPin');
   const town = findNearestTown(coordinates);
   return town ? `${t('map.nearTown', { name: town.name })} · ${offset}` : offset;
 };

@@ -107,6 +107,14 @@ describe('ending a session', () => {
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
   });
 
+  it('opens the sign-in form without a toast when a manual sync finds the token refused', async () => {
+    const { services } = await renderSignedIn();
+    await navigate('/account');
+    await services.server.revokeTokens();
+    await press('Sync now');
+    expect(screen.getAllByText('Sign in again to sync')).toHaveLength(1);
+  });
+
   it('erases the account on the server and keeps its locations on the device', async () => {
     const { services } = await renderSignedIn();
     await navigate('/account');

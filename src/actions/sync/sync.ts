@@ -9,7 +9,7 @@ import { mergeLocations, useLocationsStore } from '@/stores/locations.store';
 import { useSyncStore } from '@/stores/sync.store';
 
 import { openAccount } from '../session';
-import { showToast } from '../toast';
+import { hideToast, showToast } from '../toast';
 import { runSync, type SyncServices } from './run-sync';
 
 /** Edits in quick succession upload together. */
@@ -76,8 +76,11 @@ export const refreshLocations = async ({
     () => 'failed',
   );
   const current = useAccountStore.getState();
-  if (current.account && !current.token) openAccount();
-  else if (outcome === 'failed') {
+  if (current.account && !current.token) {
+    // The toast for the refused token would cover the sign-in form.
+    hideToast();
+    openAccount();
+  } else if (outcome === 'failed') {
     showToast({ kind: 'error', title: t('sync.failure.title'), message: t('sync.failure.message') });
   }
 };

@@ -56,7 +56,7 @@ export const forecast = {
       scores: 'A score for each sunrise and sunset of the next three days, with its reasons',
       layer: 'A map of where the best chance of colour is',
     },
-    coverage: 'Lower 48 US states, southern Canada and Europe',
+    coverage: 'Covers the lower 48 US states, southern Canada and Europe',
     covered: 'Your pin is covered',
     subscribe: 'Subscribe · %{price}',
     restore: 'Restore subscription',

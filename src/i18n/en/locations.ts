@@ -13,6 +13,7 @@ export const locations = {
   count: { one: '1 location', other: '%{formattedCount} locations' },
   matchCount: '%{matchCount} of %{total}',
   distance: '%{distance} %{direction}',
+  distanceFromPin: '%{distance} %{direction} of the pin',
   atPin: 'At the pin',
   moreFor: 'More for %{name}',
   sunEvent: { sunrise: 'Sunrise', sunset: 'Sunset', alwaysUp: 'Always up', alwaysDown: 'Always down' },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
-import { Chip } from '@/components/controls/Chip';
 import { Icon } from '@/components/controls/Icon';
 import { ScreenScrollView } from '@/components/layout/Screen';
 import { FORECAST_REGION_IDS } from '@/domain/forecast/regions';
+import { useIsShortWindow } from '@/hooks/use-is-short-window';
 import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
@@ -16,7 +16,7 @@ import { PurchaseActions } from './PurchaseActions';
 import { SunsetIllustration } from './SunsetIllustration';
 import { useForecastRegion } from './use-forecast-region';
 
-const ILLUSTRATION_HEIGHT_FRACTION = 0.17;
+const ILLUSTRATION_HEIGHT_FRACTION = 0.14;
 const FEATURES = ['scores', 'layer'] as const;
 
 const FeatureCard = (): ReactElement => (
@@ -41,7 +41,7 @@ const FeatureCard = (): ReactElement => (
         </View>
       ))}
       <AppText variant="caption" color="secondary">
-        {t('forecast.disclaimer')}
+        {`${t('forecast.disclaimer')} ${t('forecast.paywall.free')}`}
       </AppText>
     </View>
   </Card>
@@ -52,15 +52,9 @@ const CoverageCard = (): ReactElement => {
   const pinRegionId = useForecastRegion();
   return (
     <Card className="gap-2 p-3.5">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <AppText variant="caption" color="secondary" className="min-w-36 flex-1">
-          {t('forecast.paywall.coverage')}
-        </AppText>
-        <Chip
-          dotColor={pinRegionId ? 'accent' : 'danger'}
-          label={t(pinRegionId ? 'forecast.paywall.covered' : 'forecast.state.notCovered.title')}
-        />
-      </View>
+      <AppText variant="caption" color="secondary">
+        {t('forecast.paywall.coverage')}
+      </AppText>
       <View className="flex-row gap-3">
         {FORECAST_REGION_IDS.map((regionId) => (
           <CoverageMap key={regionId} regionId={regionId} pin={regionId === pinRegionId ? pin : null} />
@@ -70,20 +64,34 @@ const CoverageCard = (): ReactElement => {
   );
 };
 
+/** The purchase buttons stay in view at any window size. */
 export const Paywall = (): ReactElement => {
   const isWide = useIsWideLayout();
-  const columnClasses = `gap-3 ${isWide ? 'flex-1' : 'flex-none'}`;
+  const isShort = useIsShortWindow();
+  if (isWide && isShort) {
+    return (
+      <ScreenScrollView>
+        <View className="flex-row items-start gap-3">
+          <View className="flex-1">
+            <FeatureCard />
+          </View>
+          <View className="flex-1 gap-3">
+            <PurchaseActions />
+            <CoverageCard />
+          </View>
+        </View>
+      </ScreenScrollView>
+    );
+  }
   return (
-    <ScreenScrollView>
-      <View className={`gap-3 ${isWide ? 'flex-row' : 'flex-col'}`}>
-        <View className={columnClasses}>
-          <FeatureCard />
-        </View>
-        <View className={columnClasses}>
-          <CoverageCard />
-          <PurchaseActions />
-        </View>
+    <>
+      <ScrollView tabIndex={0} contentContainerClassName="grow gap-3 px-4">
+        <FeatureCard />
+        <CoverageCard />
+      </ScrollView>
+      <View className="px-4 py-3">
+        <PurchaseActions />
       </View>
-    </ScreenScrollView>
+    </>
   );
 };

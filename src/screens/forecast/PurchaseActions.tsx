@@ -5,11 +5,14 @@ import { openAccount } from '@/actions/session';
 import { purchaseSubscription, restoreSubscription } from '@/actions/subscription';
 import { ActionButton } from '@/components/controls/ActionButton';
 import { AppText } from '@/components/controls/AppText';
+import { Chip } from '@/components/controls/Chip';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { useAccountStore } from '@/stores/account.store';
 import { useSubscriptionStore } from '@/stores/subscription.store';
+
+import { useForecastRegion } from './use-forecast-region';
 
 export const PurchaseActions = (): ReactElement => {
   const services = useServices();
@@ -19,6 +22,7 @@ export const PurchaseActions = (): ReactElement => {
   const pendingAction = useSubscriptionStore((state) => state.pendingAction);
   const notice = useSubscriptionStore((state) => state.notice);
   const isSignedIn = useAccountStore((state) => state.token !== null);
+  const isCovered = useForecastRegion() !== null;
 
   const messages = [
     expiresAt && t('forecast.paywall.expired', { date: formatDate(Date.parse(expiresAt)) }),
@@ -28,6 +32,12 @@ export const PurchaseActions = (): ReactElement => {
 
   return (
     <View className="gap-2.5">
+      <View className="flex-row justify-center">
+        <Chip
+          dotColor={isCovered ? 'accent' : 'danger'}
+          label={t(isCovered ? 'forecast.paywall.covered' : 'forecast.state.notCovered.title')}
+        />
+      </View>
       {messages.length > 0 && (
         <AppText role="alert" color="warning" className="text-center">
           {messages.join(' ')}
@@ -52,9 +62,6 @@ export const PurchaseActions = (): ReactElement => {
           onPress={() => void restoreSubscription(services)}
         />
       )}
-      <AppText variant="caption" color="secondary" className="text-center">
-        {t('forecast.paywall.free')}
-      </AppText>
     </View>
   );
 };

@@ -56,7 +56,7 @@ export const ScoreCard = ({ event }: ScoreCardProps): ReactElement => {
       <ListRow
         leading={<ScoreRing score={color?.score ?? null} size={56} />}
         title={t(color ? `forecast.rating.${getRating(color.score)}` : 'forecast.noRating')}
-        detail={`${t(`forecast.kind.${kind}`)} · ${formatShortDate(timeMs)} · ${formatTime(timeMs)}`}
+        detail={`${t(`forecast.kind.${kind}`)} ${formatTime(timeMs)}\n${formatShortDate(timeMs)}`}
         hasChevron
         onPress={showOnMap}
       />

@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fetchPinForecast } from '@/actions/forecast';
 import { AppText } from '@/components/controls/AppText';
@@ -39,6 +40,7 @@ const RunNote = ({ issuedAt }: RunNoteProps): ReactElement => {
 export const SubscriberForecast = (): ReactElement => {
   const services = useServices();
   const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const pin = usePinStore((state) => state.primary);
   const regionId = useForecastRegion();
@@ -58,7 +60,10 @@ export const SubscriberForecast = (): ReactElement => {
   const state = regionId ? (value?.status ?? status) : 'notCovered';
 
   return (
-    <View className={`flex-1 gap-3 px-4 ${isWide ? 'flex-row pb-3' : 'flex-col'}`}>
+    <View
+      className={`flex-1 gap-3 px-4 ${isWide ? 'flex-row' : 'flex-col'}`}
+      style={{ paddingBottom: isWide ? Math.max(insets.bottom, 12) : 0 }}
+    >
       <View style={isWide ? { flex: 1 } : { height: mapHeight }}>
         <ForecastMap
           selection={
@@ -71,7 +76,10 @@ export const SubscriberForecast = (): ReactElement => {
           </View>
         )}
       </View>
-      <ScrollView className={isWide ? 'w-80 grow-0' : 'flex-1'} contentContainerClassName="gap-2.5 pb-4">
+      <ScrollView
+        className={isWide ? 'w-80 grow-0' : 'flex-1'}
+        contentContainerClassName={`grow gap-2.5 ${isWide ? 'pb-0' : 'pb-3'}`}
+      >
         {forecast && event && (
           <>
             <EventPicker events={forecast.events} selectedEvent={event} onSelect={setSelectedKey} />

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ActionButton } from '@/components/controls/ActionButton';
 import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import type { LocationDraft } from '@/domain/locations/location';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { t } from '@/i18n';
 
 import { toLocationForm, validateLocationForm } from './location-form';
@@ -25,6 +27,7 @@ export const LocationEditor = ({ title, onSave, onDelete, ...props }: LocationEd
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isWriting, setIsWriting] = useState(false);
+  const isWide = useIsWideLayout();
   const guard = useExitGuard(JSON.stringify(form) !== JSON.stringify(initialForm));
   const { draft, errors } = validateLocationForm(form, initialDraft);
 
@@ -56,13 +59,15 @@ export const LocationEditor = ({ title, onSave, onDelete, ...props }: LocationEd
           onChange={(changes) => setForm((current) => ({ ...current, ...changes }))}
         />
         {onDelete && (
-          <ActionButton
-            variant="danger"
-            icon="trash-can-outline"
-            label={t('locations.editor.delete')}
-            isDisabled={isWriting}
-            onPress={() => void writeAndExit(onDelete)}
-          />
+          <View className={isWide ? 'self-end' : 'self-stretch'}>
+            <ActionButton
+              variant="danger"
+              icon="trash-can-outline"
+              label={t('locations.editor.delete')}
+              isDisabled={isWriting}
+              onPress={() => void writeAndExit(onDelete)}
+            />
+          </View>
         )}
       </ScreenScrollView>
       {guard.isConfirming && (

@@ -9,6 +9,7 @@ import { TextField } from '@/components/forms/TextField';
 import { parseCoordinates } from '@/domain/geodesy/parse-coordinates';
 import { describeSurroundings } from '@/helpers/describe-surroundings';
 import { formatCoordinates, PRECISE_COORDINATE_DIGIT_COUNT } from '@/helpers/format-angle';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { t } from '@/i18n';
 import { useLocationsStore } from '@/stores/locations.store';
 import { usePinStore } from '@/stores/pin.store';
@@ -40,68 +41,74 @@ export const LocationFields = ({
   const [focusedField, setFocusedField] = useState<'name' | 'coordinates' | null>(null);
   const hidesNameError = focusedField === 'name' && form.name === '' && !hasSubmitted;
   const hidesCoordinatesError = focusedField === 'coordinates' && !hasSubmitted;
+  const isWide = useIsWideLayout();
+  const columnClasses = `gap-4 ${isWide ? 'flex-1' : 'grow-0'}`;
 
   return (
-    <View className="gap-4 py-2">
-      <TextField
-        label={t('locations.editor.name')}
-        value={form.name}
-        error={hidesNameError ? null : errors.name}
-        autoCapitalize="sentences"
-        enterKeyHint="done"
-        onChangeText={(name) => onChange({ name })}
-        onFocus={() => setFocusedField('name')}
-        onBlur={() => setFocusedField(null)}
-      />
-      <View>
+    <View className={`gap-4 py-2 ${isWide ? 'flex-row' : 'flex-col'}`}>
+      <View className={columnClasses}>
         <TextField
-          label={t('locations.editor.coordinates')}
-          value={form.coordinates}
-          error={hidesCoordinatesError ? null : errors.coordinates}
-          helpText={
-            coordinates
-              ? describeSurroundings(pin, coordinates, units)
-              : t('locations.editor.coordinatesHelp')
-          }
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="characters"
-          autoCorrect={false}
+          label={t('locations.editor.name')}
+          value={form.name}
+          error={hidesNameError ? null : errors.name}
+          autoCapitalize="sentences"
           enterKeyHint="done"
-          onChangeText={(text) => onChange({ coordinates: text })}
-          onFocus={() => setFocusedField('coordinates')}
+          onChangeText={(name) => onChange({ name })}
+          onFocus={() => setFocusedField('name')}
           onBlur={() => setFocusedField(null)}
         />
-        {form.coordinates !== pinText && (
-          <View className="-mb-2 flex-row">
-            <Chip
-              icon="map-marker"
-              label={t('locations.editor.usePin')}
-              onPress={() => onChange({ coordinates: pinText })}
-            />
-          </View>
-        )}
+        <View>
+          <TextField
+            label={t('locations.editor.coordinates')}
+            value={form.coordinates}
+            error={hidesCoordinatesError ? null : errors.coordinates}
+            helpText={
+              coordinates
+                ? describeSurroundings(pin, coordinates, units)
+                : t('locations.editor.coordinatesHelp')
+            }
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onChangeText={(text) => onChange({ coordinates: text })}
+            onFocus={() => setFocusedField('coordinates')}
+            onBlur={() => setFocusedField(null)}
+          />
+          {form.coordinates !== pinText && (
+            <View className="-mb-2 flex-row">
+              <Chip
+                icon="map-marker"
+                label={t('locations.editor.usePin')}
+                onPress={() => onChange({ coordinates: pinText })}
+              />
+            </View>
+          )}
+        </View>
       </View>
-      <TextField
-        multiline
-        label={t('locations.editor.notes')}
-        placeholder={t('locations.editor.notesPlaceholder')}
-        value={form.notes}
-        error={errors.notes}
-        onChangeText={(notes) => onChange({ notes })}
-      />
-      <Card>
-        <ToggleRow
-          title={t('locations.editor.isHome')}
-          detail={
-            form.isHome && !wasHome && homeName
-              ? t('locations.editor.replacesHome', { name: homeName })
-              : t('locations.editor.isHomeDetail')
-          }
-          leading={<Icon name="home-outline" />}
-          isOn={form.isHome}
-          onChange={(isHome) => onChange({ isHome })}
+      <View className={columnClasses}>
+        <TextField
+          multiline
+          label={t('locations.editor.notes')}
+          placeholder={t('locations.editor.notesPlaceholder')}
+          value={form.notes}
+          error={errors.notes}
+          onChangeText={(notes) => onChange({ notes })}
         />
-      </Card>
+        <Card>
+          <ToggleRow
+            title={t('locations.editor.isHome')}
+            detail={
+              form.isHome && !wasHome && homeName
+                ? t('locations.editor.replacesHome', { name: homeName })
+                : t('locations.editor.isHomeDetail')
+            }
+            leading={<Icon name="home-outline" />}
+            isOn={form.isHome}
+            onChange={(isHome) => onChange({ isHome })}
+          />
+        </Card>
+      </View>
     </View>
   );
 };

@@ -37,7 +37,7 @@ export const LocationListHeader = ({
   const isImporting = useIsImporting();
   const [isExporting, setIsExporting] = useState(false);
   const isWide = useIsWideLayout();
-  const columnClass = isWide ? 'flex-1' : 'flex-none';
+  const columnClass = isWide ? 'flex-1' : 'grow-0';
   const isFiltered = matches.length < totalCount;
 
   const exportMatches = async (): Promise<void> => {

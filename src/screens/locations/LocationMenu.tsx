@@ -34,7 +34,7 @@ export const LocationMenu = ({ location, onClose }: LocationMenuProps): ReactEle
         {elevationM !== null && ` · ${formatHeight(elevationM, units)}`}
       </AppText>
       {notes ? (
-        <ScrollView nestedScrollEnabled tabIndex={0} className="max-h-36">
+        <ScrollView nestedScrollEnabled tabIndex={0} className="max-h-28">
           <AppText selectable>{notes}</AppText>
         </ScrollView>
       ) : null}
