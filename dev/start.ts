@@ -1,5 +1,4 @@
-// Starts the stand-in server and the Expo bundler. Usage: npm run dev -- [--port N] [--release]
-// --release serves the bundle as a release build compiles it, for timing.
+// Starts the stand-in server and the Expo bundler. Usage: npm run dev -- [--port N]
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
@@ -7,11 +6,8 @@ import { DEFAULT_BUNDLER_PORT, getStandInPort } from './ports';
 import { createStandInServer } from './stand-in-server';
 
 const startDevelopment = async (): Promise<void> => {
-  const { port, release } = parseArgs({
-    options: {
-      port: { type: 'string', default: String(DEFAULT_BUNDLER_PORT) },
-      release: { type: 'boolean' },
-    },
+  const { port } = parseArgs({
+    options: { port: { type: 'string', default: String(DEFAULT_BUNDLER_PORT) } },
   }).values;
   const server = await createStandInServer();
   // A phone on the same network must be able to reach it.
@@ -27,14 +23,7 @@ Ridgelight is starting.
 
   const bundler = spawn(
     process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'start',
-      '--dev-client',
-      '--port',
-      port,
-      ...(release ? ['--no-dev', '--minify'] : []),
-    ],
+    [require.resolve('expo/bin/cli'), 'start', '--dev-client', '--port', port],
     {
       cwd: __dirname,
       stdio: 'inherit',

@@ -15,20 +15,16 @@ const checkIsListening = (url: string): Promise<boolean> =>
     () => false,
   );
 
-/** Uses the development app on `port` when one is running, and otherwise starts one with `startArguments`. */
-export const ensureDevApp = async (port: number, startArguments: string[] = []): Promise<DevApp> => {
+/** Uses the development app on `port` when one is running, and starts one otherwise. */
+export const ensureDevApp = async (port: number): Promise<DevApp> => {
   const url = `http://localhost:${port}`;
   if (await checkIsListening(url)) return { url, stop: () => undefined };
 
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'dev/start.ts', '--port', String(port), ...startArguments],
-    {
-      cwd: path.resolve(__dirname, '../..'),
-      stdio: 'ignore',
-      env: { ...process.env, EXPO_UNSTABLE_HEADLESS: '1' },
-    },
-  );
+  const child = spawn(process.execPath, ['--import', 'tsx', 'dev/start.ts', '--port', String(port)], {
+    cwd: path.resolve(__dirname, '../..'),
+    stdio: 'ignore',
+    env: { ...process.env, EXPO_UNSTABLE_HEADLESS: '1' },
+  });
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await checkIsListening(url))) {
     if (Date.now() > deadlineMs || child.exitCode !== null) {
