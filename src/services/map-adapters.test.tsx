@@ -1,6 +1,6 @@
 import * as ExpoLocation from 'expo-location';
 import * as ScreenOrientation from 'expo-screen-orientation';
-import { Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
+import { DeviceMotion, Magnetometer, MagnetometerUncalibrated } from 'expo-sensors';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createCompassService } from './compass.adapter';
@@ -13,15 +13,17 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
-  watchHeadingAsync: jest.fn(async () => ({ remove: () => undefined })),
+  watchHeadingAsync: jest.fn(async () => ({ remove: jest.fn() })),
 }));
 jest.mock('expo-sensors', () => ({
+  DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn(() => ({ remove: jest.fn() })) },
   Magnetometer: { isAvailableAsync: jest.fn() },
   MagnetometerUncalibrated: { isAvailableAsync: jest.fn() },
 }));
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
-  getOrientationAsync: jest.fn(),
+  getOrientationAsync: jest.fn(async () => 1),
+  addOrientationChangeListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
 const { RNMBXModule, RNMBXOfflineModule } = NativeModules;
@@ -191,11 +193,15 @@ describe('the position adapter', () => {
 });
 
 describe('the compass adapter', () => {
-  const emitHeading = (orientation) => {
-    ScreenOrientation.getOrientationAsync.mockResolvedValue(ScreenOrientation.Orientation[orientation]);
-    ExpoLocation.watchHeadingAsync.mock.lastCall[0]({ magHeading: 350, trueHeading: -1 });
-    return jest.advanceTimersByTimeAsync(0);
-  };
+  const addRotationListener =
+    Platform.OS === 'ios' ? ScreenOrientation.addOrientationChangeListener : DeviceMotion.addListener;
+
+  /** iOS names the interface's orientation, and Android gives the display's rotation. */
+  const turnScreen = (orientationName, displayRotationDeg) =>
+    addRotationListener.mock.lastCall[0]({
+      orientationInfo: { orientation: ScreenOrientation.Orientation[orientationName] },
+      orientation: displayRotationDeg,
+    });
 
   it("asks the sensor that detects this platform's magnetometer", async () => {
     Magnetometer.isAvailableAsync.mockResolvedValue(Platform.OS === 'ios');
@@ -205,26 +211,28 @@ describe('the compass adapter', () => {
   });
 
   it.each([
-    ['PORTRAIT_UP', 350],
-    ['LANDSCAPE_RIGHT', 80],
-    ['LANDSCAPE_LEFT', 260],
-  ])('reports the magnetic heading of the screen top in %s', async (orientation, expectedDeg) => {
-    const listener = jest.fn();
-    await createCompassService().watchMagneticHeading(listener);
+    ['PORTRAIT_UP', 0, 350],
+    ['LANDSCAPE_RIGHT', 90, 80],
+    ['LANDSCAPE_LEFT', -90, 260],
+  ])(
+    'reports the magnetic heading of the screen top in %s',
+    async (orientationName, rotationDeg, expectedDeg) => {
+      const listener = jest.fn();
+      await createCompassService().watchMagneticHeading(listener);
 
-    await emitHeading(orientation);
+      ExpoLocation.watchHeadingAsync.mock.lastCall[0]({ magHeading: 350, trueHeading: -1 });
+      turnScreen(orientationName, rotationDeg);
 
-    expect(listener).toHaveBeenCalledWith(expectedDeg);
-  });
+      expect(listener).toHaveBeenLastCalledWith(expectedDeg);
+    },
+  );
 
-  it('reports no heading after it is unsubscribed', async () => {
-    const listener = jest.fn();
-    const unsubscribe = await createCompassService().watchMagneticHeading(listener);
+  it('stops both sensors when it is unsubscribed', async () => {
+    const unsubscribe = await createCompassService().watchMagneticHeading(jest.fn());
 
-    const emitted = emitHeading('PORTRAIT_UP');
     unsubscribe();
-    await emitted;
 
-    expect(listener).not.toHaveBeenCalled();
+    expect((await ExpoLocation.watchHeadingAsync.mock.results.at(-1).value).remove).toHaveBeenCalled();
+    expect(addRotationListener.mock.results.at(-1).value.remove).toHaveBeenCalled();
   });
 });
