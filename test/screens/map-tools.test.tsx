@@ -1,5 +1,7 @@
 import { RasterDemSource } from '@rnmapbox/maps';
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { mainCameraStore } from '@/stores/camera.store';
 import { usePinStore } from '@/stores/pin.store';
@@ -391,4 +393,11 @@ describe('offline maps', () => {
     expect(screen.getByText(/too large. Zoom in/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Download · / })).toBeDisabled();
   });
+});
+
+it('keeps the provider’s logo the same distance above the panels when the map reaches the home indicator', async () => {
+  await renderApp();
+  const { bottom } = getMapView().props.logoPosition;
+  act(() => screen.UNSAFE_getByType(SafeAreaListener).props.onChange({ insets: { bottom: 21 } }));
+  expect(getMapView().props.logoPosition.bottom).toBe(Platform.OS === 'ios' ? bottom - 21 : bottom);
 });

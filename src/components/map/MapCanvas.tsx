@@ -1,7 +1,8 @@
 import { BackgroundLayer, Camera, type MapState, MapView } from '@rnmapbox/maps';
 import type { Position } from 'geojson';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { toLonLat } from '@/domain/geodesy/coordinates';
 import type { Insets, MapCamera } from '@/domain/geodesy/map-camera';
@@ -42,6 +43,7 @@ export const MapCanvas = ({
 }: MapCanvasProps): ReactElement => {
   const cameraRef = useRef<Camera>(null);
   const [isReady, setIsReady] = useState(false);
+  const [safeBottom, setSafeBottom] = useState(0);
   const [initialStop] = useState(() => toCameraStop(getInitialCamera(cameraStore), insets));
   const styleProps = useMemo(
     () => (typeof mapStyle === 'string' ? { styleURL: mapStyle } : { styleJSON: JSON.stringify(mapStyle) }),
@@ -66,33 +68,43 @@ export const MapCanvas = ({
     onLoadingChange?.(isLoading);
   };
 
-  const logoPosition = { bottom: insets.bottom + ORNAMENT_MARGIN, left: insets.left + ORNAMENT_MARGIN };
+  // iOS measures ornaments from the map's own safe area, which `insets` already includes.
+  const originBottom = Platform.OS === 'ios' ? safeBottom : 0;
+  const logoPosition = {
+    bottom: Math.max(0, insets.bottom - originBottom) + ORNAMENT_MARGIN,
+    left: insets.left + ORNAMENT_MARGIN,
+  };
   return (
-    <MapView
-      {...styleProps}
+    <SafeAreaListener
       style={StyleSheet.absoluteFill}
-      // RedFilter can blend with Android's TextureView, but not with its SurfaceView.
-      surfaceView={false}
-      projection="mercator"
-      maxPitch={MAX_PITCH_DEG}
-      scaleBarEnabled={false}
-      compassEnabled={false}
-      logoPosition={logoPosition}
-      attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
-      onPress={({ geometry }) => onPress?.(toCoordinates(geometry.coordinates))}
-      onLongPress={({ geometry }) => onLongPress?.(toCoordinates(geometry.coordinates))}
-      onCameraChanged={(state) => reportCamera(state, true)}
-      // Android drops a camera event within 10 ms of the previous one, which can be the last of a move.
-      onMapIdle={(state) => reportCamera(state, false)}
-      onMapLoadingError={() => onLoadError?.()}
-      onDidFinishLoadingStyle={() => {
-        setIsReady(true);
-        onStyleLoad?.();
-      }}
+      onChange={(safeArea) => setSafeBottom(safeArea.insets.bottom)}
     >
-      <Camera ref={cameraRef} defaultSettings={initialStop} />
-      <BackgroundLayer id={RASTER_CEILING_LAYER_ID} style={{ backgroundOpacity: 0 }} />
-      {children}
-    </MapView>
+      <MapView
+        {...styleProps}
+        style={StyleSheet.absoluteFill}
+        // RedFilter can blend with Android's TextureView, but not with its SurfaceView.
+        surfaceView={false}
+        projection="mercator"
+        maxPitch={MAX_PITCH_DEG}
+        scaleBarEnabled={false}
+        compassEnabled={false}
+        logoPosition={logoPosition}
+        attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
+        onPress={({ geometry }) => onPress?.(toCoordinates(geometry.coordinates))}
+        onLongPress={({ geometry }) => onLongPress?.(toCoordinates(geometry.coordinates))}
+        onCameraChanged={(state) => reportCamera(state, true)}
+        // Android drops a camera event within 10 ms of the previous one, which can be the last of a move.
+        onMapIdle={(state) => reportCamera(state, false)}
+        onMapLoadingError={() => onLoadError?.()}
+        onDidFinishLoadingStyle={() => {
+          setIsReady(true);
+          onStyleLoad?.();
+        }}
+      >
+        <Camera ref={cameraRef} defaultSettings={initialStop} />
+        <BackgroundLayer id={RASTER_CEILING_LAYER_ID} style={{ backgroundOpacity: 0 }} />
+        {children}
+      </MapView>
+    </SafeAreaListener>
   );
 };
