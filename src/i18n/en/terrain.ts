@@ -1,14 +1,14 @@
 export const terrain = {
   status: { loading: 'Reading the terrain', noCoverage: 'No terrain data here' },
   statusDetail: {
-    needsConnection: 'It returns by itself once the terrain loads.',
+    needsConnection: 'The ground profile appears as soon as it can be loaded.',
     noCoverage: 'Terrain ends at 85° north and south.',
   },
   sight: {
     title: 'Line of sight',
     titleTo: 'To %{name}',
     pin: 'Subject pin. Drag it to move it.',
-    hint: 'Drag the grey pin, or tap the map, to mark your subject.',
+    hint: 'Tap to place the grey pin',
     clear: 'Clear view',
     blocked: 'Blocked at %{distance}',
     intrusion: '%{height} above the line',

@@ -30,9 +30,14 @@ export const LineOfSightPanel = (): ReactElement | null => {
   return (
     <View testID="line-of-sight" className="gap-2">
       <View className="-mb-1 -mr-2 flex-row items-center">
-        <AppText variant="heading" role="heading" numberOfLines={1} className="flex-1">
-          {name ? t('terrain.sight.titleTo', { name }) : t('terrain.sight.title')}
-        </AppText>
+        <View className="flex-1">
+          <AppText variant="heading" role="heading" numberOfLines={1}>
+            {name ? t('terrain.sight.titleTo', { name }) : t('terrain.sight.title')}
+          </AppText>
+          <AppText variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
+            {t('terrain.sight.hint')}
+          </AppText>
+        </View>
         <IconButton icon="swap-horizontal" label={t('terrain.sight.swap')} onPress={swapPins} />
         <IconButton
           icon="map-marker-remove-outline"

@@ -18,9 +18,11 @@ const PendingProfile = ({ status }: { status: PendingTerrainStatus }): ReactElem
   <View className="grow items-center justify-center gap-1">
     {status === 'loading' ? <Spinner /> : <Icon name="cloud-off-outline" size={26} />}
     <AppText variant="label">{describeTerrainStatus(status)}</AppText>
-    <AppText variant="caption" color="secondary" className="text-center">
-      {t(status === 'loading' ? 'terrain.sight.hint' : `terrain.statusDetail.${status}`)}
-    </AppText>
+    {status !== 'loading' && (
+      <AppText variant="caption" color="secondary" className="text-center">
+        {t(`terrain.statusDetail.${status}`)}
+      </AppText>
+    )}
   </View>
 );
 
