@@ -4,7 +4,10 @@ export const about = {
   version: 'Version %{version}',
   privacy: 'What leaves your phone',
   credits: 'Data credits',
-  mapCredit: { title: 'Maps and elevation', detail: '© Mapbox, © OpenStreetMap contributors, © Maxar' },
+  mapCredit: {
+    title: 'Maps and elevation',
+    detail: '©\u00a0Mapbox, ©\u00a0OpenStreetMap contributors, ©\u00a0Maxar',
+  },
   data: {
     nothing: {
       title: 'Times and directions: nothing',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
@@ -16,16 +17,11 @@ import { PurchaseActions } from './PurchaseActions';
 import { SunsetIllustration } from './SunsetIllustration';
 import { useForecastRegion } from './use-forecast-region';
 
-const ILLUSTRATION_HEIGHT_FRACTION = 0.14;
 const FEATURES = ['scores', 'layer'] as const;
 
 const FeatureCard = (): ReactElement => (
   <Card className="grow">
-    <View
-      aria-hidden
-      className="grow"
-      style={{ minHeight: useWindowDimensions().height * ILLUSTRATION_HEIGHT_FRACTION }}
-    >
+    <View aria-hidden className="min-h-24 grow">
       <View className="absolute inset-0">
         <SunsetIllustration />
       </View>
@@ -67,6 +63,7 @@ const CoverageCard = (): ReactElement => {
 /** The purchase buttons stay in view at any window size. */
 export const Paywall = (): ReactElement => {
   const isWide = useIsWideLayout();
+  const insets = useSafeAreaInsets();
   const isShort = useIsShortWindow();
   if (isWide && isShort) {
     return (
@@ -89,7 +86,7 @@ export const Paywall = (): ReactElement => {
         <FeatureCard />
         <CoverageCard />
       </ScrollView>
-      <View className="px-4 py-3">
+      <View className="px-4 pt-3" style={{ paddingBottom: Math.max(isWide ? insets.bottom : 0, 12) }}>
         <PurchaseActions />
       </View>
     </>
