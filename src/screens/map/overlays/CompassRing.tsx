@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Ellipse, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Ellipse, G, Path, Text as SvgText } from 'react-native-svg';
 
 import { useCamera } from '@/components/map/camera-context';
 import type { BodyPlan } from '@/domain/astronomy/day-plan';
@@ -89,6 +89,7 @@ export const CompassRing = ({ bodies }: CompassRingProps): ReactElement => {
     { azimuthDeg: northOffsetDeg ?? 0, altitudeDeg: 0 },
     { ...view, radiusPx: view.radiusPx + 11 },
   );
+  const ticksPath = getTicksPath(view, northOffsetDeg ?? 0);
   const ellipse = { rx: view.radiusPx, ry: view.radiusPx * Math.cos(toRadians(view.pitchDeg)) };
 
   return (
@@ -100,16 +101,17 @@ export const CompassRing = ({ bodies }: CompassRingProps): ReactElement => {
         style={{ width: size, height: size }}
       >
         <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
-          <Ellipse
-            {...ellipse}
-            fill={palette.screen}
-            fillOpacity={0.14}
-            stroke={palette.screen}
-            strokeOpacity={0.25}
-            strokeWidth={3}
-          />
-          <Ellipse {...ellipse} fill="none" stroke={palette.primary} strokeOpacity={0.6} />
-          <Path d={getTicksPath(view, northOffsetDeg ?? 0)} stroke={palette.primary} strokeOpacity={0.6} />
+          <Ellipse {...ellipse} fill={palette.screen} fillOpacity={0.14} />
+          {/* A dark casing keeps the ring visible on a light map. */}
+          {[
+            { stroke: palette.screen, strokeOpacity: 0.35, strokeWidth: 3 },
+            { stroke: palette.primary, strokeOpacity: 0.7, strokeWidth: 1 },
+          ].map((strokeProps) => (
+            <G key={strokeProps.strokeWidth} fill="none" {...strokeProps}>
+              <Ellipse {...ellipse} />
+              <Path d={ticksPath} />
+            </G>
+          ))}
           <Path
             d={getArcPath(useDayPlan().sun, view)}
             fill="none"
