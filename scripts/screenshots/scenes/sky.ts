@@ -38,9 +38,9 @@ const openAr = async (page: Page, position = LAUREBINA): Promise<void> => {
 
 const dragFromCenter = async (page: Page, x: number, y: number, button: 'left' | 'right'): Promise<void> => {
   const { width, height } = page.viewportSize()!;
-  await page.mouse.move(width * 0.6, height * 0.42);
+  await page.mouse.move(width * 0.68, height * 0.42);
   await page.mouse.down({ button });
-  await page.mouse.move(width * 0.6 + x, height * 0.42 + y, { steps: 4 });
+  await page.mouse.move(width * 0.68 + x, height * 0.42 + y, { steps: 4 });
   await page.mouse.up({ button });
 };
 

@@ -37,8 +37,8 @@ export const ModalSheet = ({ title, onClose, footer, children }: ModalSheetProps
         <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
           <View
             pointerEvents="box-none"
-            className={`flex-1 items-center ${isWide ? 'justify-center pb-3' : 'justify-end'}`}
-            style={{ paddingTop: insets.top + 12 }}
+            className={`flex-1 items-center ${isWide ? 'justify-center' : 'justify-end'}`}
+            style={{ paddingTop: insets.top + 12, paddingBottom: isWide ? Math.max(12, insets.bottom) : 0 }}
           >
             <View
               className={`w-full max-w-lg shrink border-raised bg-screen ${isWide ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
