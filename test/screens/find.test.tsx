@@ -129,7 +129,7 @@ describe('the results', () => {
     it('are above the skyline until the user chooses a search', async () => {
       await renderBehindRidge();
       await waitForResults();
-      expect(screen.getByText('Full moon over the east skyline')).toBeOnTheScreen();
+      expect(screen.getByText('Full moon on the east skyline')).toBeOnTheScreen();
       expect(within(getMatchRows()[0]).getByText(/\+1[0-2]\.\d°$/)).toBeOnTheScreen();
     });
 

@@ -16,7 +16,7 @@ const waitForPreview = async (page: Page): Promise<void> => {
 
 const openFirstAnswer = async (page: Page): Promise<void> => {
   await pressTab(page, 'Find');
-  await page.getByText('Full moon over the east skyline').waitFor();
+  await page.getByText('Full moon on the east skyline').waitFor();
   await waitForPreview(page);
 };
 

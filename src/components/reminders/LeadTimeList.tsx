@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { addReminder, cancelReminder, type ReminderFailure } from '@/actions/reminders';
 import { computeTriggerTimeMs, LEAD_MINUTE_OPTIONS, type ReminderEvent } from '@/domain/reminders/reminder';
@@ -38,7 +38,7 @@ export const LeadTimeList = ({ event, onDone }: LeadTimeListProps): ReactElement
     timeZoneId: usePinStore((state) => state.timeZoneId),
     locationId: usePinLocation()?.id ?? null,
   };
-  const [failure, setFailure] = useState<ReminderFailure | null>(null);
+  const [failure, setFailure] = useState<{ reason: ReminderFailure; leadMinutes: number } | null>(null);
   const isPermissionDenied = useRemindersStore((state) => state.scheduleStatus === 'permissionDenied');
   const [isBusy, setIsBusy] = useState(false);
 
@@ -52,41 +52,43 @@ export const LeadTimeList = ({ event, onDone }: LeadTimeListProps): ReactElement
         ? cancelReminder(services, reminder.stored)
         : addReminder(services, { ...site, event, leadMinutes }));
       setIsBusy(false);
-      if (result) setFailure(result);
+      if (result) setFailure({ reason: result, leadMinutes });
       else onDone();
     };
     return (
-      <Pressable
-        key={leadMinutes}
-        role="checkbox"
-        aria-checked={reminder !== undefined}
-        disabled={isBusy}
-        onPress={() => void toggleReminder()}
-        className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:bg-raised"
-      >
-        <Icon name={reminder ? 'check-circle' : 'circle-outline'} color={reminder ? 'accent' : 'secondary'} />
-        <AppText variant="label" color={hasPassed ? 'secondary' : 'primary'} className="flex-1">
-          {describeLead(leadMinutes)}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {hasPassed
-            ? t('reminders.leadPassed')
-            : `${formatShortDate(triggerTimeMs)} · ${formatTime(triggerTimeMs)}`}
-        </AppText>
-      </Pressable>
+      <View key={leadMinutes}>
+        <Pressable
+          role="checkbox"
+          aria-checked={reminder !== undefined}
+          disabled={isBusy}
+          onPress={() => void toggleReminder()}
+          className="min-h-12 flex-row items-center gap-3 px-3.5 py-2 active:bg-raised"
+        >
+          <Icon
+            name={reminder ? 'check-circle' : 'circle-outline'}
+            color={reminder ? 'accent' : 'secondary'}
+          />
+          <AppText variant="label" color={hasPassed ? 'secondary' : 'primary'} className="flex-1">
+            {describeLead(leadMinutes)}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {hasPassed
+              ? t('reminders.leadPassed')
+              : `${formatShortDate(triggerTimeMs)} · ${formatTime(triggerTimeMs)}`}
+          </AppText>
+        </Pressable>
+        {failure?.leadMinutes === leadMinutes && failure.reason !== 'permissionDenied' && (
+          <AppText variant="caption" color="warning" role="alert" className="px-3.5 pb-2.5">
+            {t(`reminders.failure.${failure.reason}`)}
+          </AppText>
+        )}
+      </View>
     );
   };
 
   if (computeTriggerTimeMs(event.timeMs, 0) <= nowMs)
     return <Notice icon="clock-alert-outline" message={t('reminders.failure.eventPassed')} />;
   // The list returns once the user has granted permission in the system's settings.
-  if (failure === 'permissionDenied' && isPermissionDenied) return <PermissionNotice />;
-  return (
-    <>
-      {failure && failure !== 'permissionDenied' && (
-        <Notice icon="alert-circle-outline" message={t(`reminders.failure.${failure}`)} />
-      )}
-      <ListCard>{LEAD_MINUTE_OPTIONS.map(renderLeadTime)}</ListCard>
-    </>
-  );
+  if (failure?.reason === 'permissionDenied' && isPermissionDenied) return <PermissionNotice />;
+  return <ListCard>{LEAD_MINUTE_OPTIONS.map(renderLeadTime)}</ListCard>;
 };

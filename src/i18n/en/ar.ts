@@ -15,7 +15,7 @@ export const ar = {
     hint: 'Phone compasses can be 10° out. Align the overlay before you rely on it.',
     instructions: 'Drag the overlay onto the real sun, moon or a landmark. Pinch to match the lens.',
     notNow: 'The sun and moon show the chosen time. Tap to show them now.',
-    values: 'Heading %{heading} · Tilt %{tilt} · View %{fieldOfView}',
+    values: 'Heading %{heading} · Tilt %{tilt} · View\u00a0%{fieldOfView}',
     turnLeft: 'Move the overlay 1° left',
     turnRight: 'Move the overlay 1° right',
     reset: 'Reset',

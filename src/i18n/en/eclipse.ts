@@ -43,7 +43,7 @@ export const eclipse = {
   belowHorizon: 'Below the horizon',
   atHorizon: { sunrise: 'The sun rises during the eclipse', sunset: 'The sun sets during the eclipse' },
   centralLine: 'Central line',
-  centralLineDetail: 'Tap to move the pin there',
+  centralLineDetail: 'Move the pin there',
   onCentralLine: 'The pin is on it',
   notVisible: {
     hint: 'Long-press the shaded area, drag the pin, or search for a place.',

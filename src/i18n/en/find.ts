@@ -19,7 +19,7 @@ export const find = {
   query: {
     behindSubject: '%{body} behind your subject',
     toward: '%{body} in the %{direction}',
-    aboveSkyline: '%{body} over the %{direction} skyline',
+    aboveSkyline: '%{body} on the %{direction} skyline',
     directions: 'north north-east east south-east south south-west west north-west',
     anywhere: '%{body} in any direction',
     fullMoon: 'Full moon',

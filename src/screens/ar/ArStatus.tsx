@@ -17,10 +17,11 @@ interface ArStatusProps {
   position: Coordinates;
   hasFix: boolean;
   isSensorSilent: boolean;
+  isAligning: boolean;
 }
 
 /** Warns of a missing fix, a distant pin, a silent sensor or an unaligned compass. */
-export const ArStatus = ({ position, hasFix, isSensorSilent }: ArStatusProps): ReactElement => {
+export const ArStatus = ({ position, hasFix, isSensorSilent, isAligning }: ArStatusProps): ReactElement => {
   const { formatDistance } = useFormatter();
   const distanceM = usePinStore((state) => computeSphericalDistanceM(position, state.primary));
   return (
@@ -40,7 +41,7 @@ export const ArStatus = ({ position, hasFix, isSensorSilent }: ArStatusProps): R
           <AppText color="warning">{t('ar.noMotion')}</AppText>
         </View>
       ) : (
-        <Hint hintId="arAlignment" text={t('ar.align.hint')} />
+        !isAligning && <Hint hintId="arAlignment" text={t('ar.align.hint')} />
       )}
     </View>
   );

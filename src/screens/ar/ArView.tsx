@@ -114,7 +114,12 @@ export const ArView = ({ ar, position, hasFix, onCameraError }: ArViewProps): Re
         <ArHeader bodies={bodies} target={target} onTargetChange={setChosenTarget} />
         <View pointerEvents="box-none" className="flex-1 flex-row gap-2">
           <View pointerEvents="box-none" className="flex-1 justify-between gap-2">
-            <ArStatus position={position} hasFix={hasFix} isSensorSilent={isSensorSilent} />
+            <ArStatus
+              position={position}
+              hasFix={hasFix}
+              isSensorSilent={isSensorSilent}
+              isAligning={isAligning}
+            />
             {isWide && panel}
           </View>
           <View pointerEvents="box-none" className="justify-end gap-2">

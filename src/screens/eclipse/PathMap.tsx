@@ -13,6 +13,7 @@ import type { Eclipse } from '@/domain/eclipse/catalog';
 import { computeCircumstances } from '@/domain/eclipse/circumstances';
 import type { EclipsePath } from '@/domain/eclipse/eclipse-path';
 import { computeFittingCamera, type MapCamera } from '@/domain/geodesy/map-camera';
+import { type Size, useElementSize } from '@/hooks/use-element-size';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/i18n';
 import { createCameraStore, mainCameraStore } from '@/stores/camera.store';
@@ -22,7 +23,24 @@ import { createPathFeatures, createPathLayers } from './path-overlay';
 
 const PIN_ZOOM = 4;
 const PARTIAL_ZONE_ZOOM = 0.3;
-const ESTIMATED_VIEWPORT = { width: 358, height: 320, insets: NO_INSETS };
+const ESTIMATED_SIZE = { width: 358, height: 320 };
+
+const getPinCamera = (): Partial<MapCamera> => ({ center: usePinStore.getState().primary, zoom: PIN_ZOOM });
+
+const computePathCamera = (
+  { greatestPoint }: Eclipse,
+  { centralLine }: EclipsePath,
+  size: Size,
+): Partial<MapCamera> => {
+  if (centralLine.length === 0) return { center: greatestPoint, zoom: PARTIAL_ZONE_ZOOM };
+  const points = [greatestPoint, ...centralLine.map(([lon, lat]) => ({ lat, lon }))];
+  return computeFittingCamera(points, { ...size, insets: NO_INSETS });
+};
+
+const isPinInBand = ({ model }: Eclipse): boolean => {
+  const circumstances = computeCircumstances(model, usePinStore.getState().primary);
+  return circumstances !== null && circumstances.visibleType !== 'partial';
+};
 
 interface PathMapProps {
   eclipse: Eclipse;
@@ -33,20 +51,18 @@ const PathMapView = ({ eclipse, path }: PathMapProps): ReactElement => {
   const palette = usePalette();
   const features = useMemo(() => createPathFeatures(path), [path]);
   const layers = useMemo(() => createPathLayers(palette), [palette]);
-  const pathPoints = [eclipse.greatestPoint, ...path.centralLine.map(([lon, lat]) => ({ lat, lon }))];
-
-  const getPinCamera = (): Partial<MapCamera> => ({ center: usePinStore.getState().primary, zoom: PIN_ZOOM });
-  const getPathCamera = (viewport = ESTIMATED_VIEWPORT): Partial<MapCamera> =>
-    path.centralLine.length > 0
-      ? computeFittingCamera(pathPoints, viewport)
-      : { center: eclipse.greatestPoint, zoom: PARTIAL_ZONE_ZOOM };
-
-  const [cameraStore] = useState(() => {
-    const circumstances = computeCircumstances(eclipse.model, usePinStore.getState().primary);
-    const isInBand = circumstances && circumstances.visibleType !== 'partial';
-    return createCameraStore(isInBand ? getPinCamera() : getPathCamera());
-  });
+  const [size, handleLayout] = useElementSize(ESTIMATED_SIZE);
+  const [opensOnPin] = useState(() => isPinInBand(eclipse));
+  const [cameraStore] = useState(() =>
+    createCameraStore(opensOnPin ? getPinCamera() : computePathCamera(eclipse, path, size)),
+  );
   const { requestCamera } = cameraStore.getState();
+
+  // Fits the path again when the map's size is measured or changes.
+  const { width, height } = size;
+  useEffect(() => {
+    if (!opensOnPin) requestCamera(computePathCamera(eclipse, path, { width, height }));
+  }, [opensOnPin, requestCamera, eclipse, path, width, height]);
 
   // goToPlace centers the Map tab on the pin. This map follows it, and ignores drags.
   useEffect(
@@ -59,7 +75,7 @@ const PathMapView = ({ eclipse, path }: PathMapProps): ReactElement => {
   );
 
   return (
-    <View className="flex-1 overflow-hidden rounded-card">
+    <View className="flex-1 overflow-hidden rounded-card" onLayout={handleLayout}>
       <BaseMap mapType="dark" cameraStore={cameraStore} insets={NO_INSETS} onLongPress={movePin}>
         <VectorOverlay id="eclipse-path" data={features} layers={layers} />
         <PrimaryPin />
@@ -81,7 +97,7 @@ const PathMapView = ({ eclipse, path }: PathMapProps): ReactElement => {
           variant="floating"
           icon="earth"
           label={t('eclipse.showWholePath')}
-          onPress={() => requestCamera(getPathCamera(cameraStore.getState().viewport))}
+          onPress={() => requestCamera(computePathCamera(eclipse, path, size))}
         />
         <IconButton
           variant="floating"

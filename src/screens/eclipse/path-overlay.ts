@@ -41,7 +41,7 @@ export const createPathLayers = (palette: Palette): OverlayLayer[] => [
   {
     ...selectPart('partialZone'),
     type: 'fill',
-    paint: { 'fill-color': palette.sun, 'fill-opacity': 0.025, 'fill-antialias': false },
+    paint: { 'fill-color': palette.sun, 'fill-opacity': 0.03, 'fill-antialias': false },
   },
   {
     ...selectPart('band'),

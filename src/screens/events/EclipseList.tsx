@@ -9,12 +9,12 @@ import { EclipseBell } from '@/components/reminders/EclipseBell';
 import { listEclipses } from '@/domain/eclipse/catalog';
 import { computeLocalEclipse, type LocalEclipse } from '@/domain/eclipse/local-circumstances';
 import { describeEclipseRegion } from '@/helpers/describe-eclipse';
+import { formatCountdown } from '@/helpers/format-countdown';
 import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 
-import { Countdown } from './Countdown';
 import { EventIcon } from './EventIcon';
 import { type ListSection, SectionedList } from './SectionedList';
 import { VisibilityBadge } from './VisibilityBadge';
@@ -26,13 +26,13 @@ interface EclipseRowProps {
 const EclipseRow = ({ localEclipse }: EclipseRowProps): ReactElement => {
   const { eclipse, timeMs } = localEclipse;
   const { formatDate } = useFormatter();
+  const countdown = formatCountdown(timeMs, useCurrentMinuteMs());
   return (
     <ListRow
       leading={<EventIcon event={{ kind: 'eclipse', timeMs }} />}
       title={t(`eclipse.title.${eclipse.type}`)}
-      detail={`${formatDate(timeMs)}\n${describeEclipseRegion(eclipse)}`}
+      detail={`${formatDate(timeMs)} · ${countdown}\n${describeEclipseRegion(eclipse)}`}
       badge={<VisibilityBadge localEclipse={localEclipse} />}
-      value={<Countdown timeMs={timeMs} />}
       accessory={<EclipseBell localEclipse={localEclipse} />}
       onPress={() => openEclipse(eclipse.id)}
     />

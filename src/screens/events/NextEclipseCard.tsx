@@ -46,8 +46,8 @@ export const NextEclipseCard = (): ReactElement | null => {
           <Rect width="100%" height="100%" fill="url(#next-eclipse)" />
         </Svg>
       </View>
-      <View className="flex-row items-center gap-3.5 p-3.5">
-        <EclipseIcon type={eclipse.type} size={68} />
+      <View className="flex-row items-center gap-3 py-3.5 pl-3.5 pr-2">
+        <EclipseIcon type={eclipse.type} size={60} />
         <View className="flex-1">
           <AppText variant="caption" color="galacticCenter">
             {roundToMinute(timeMs) > nowMs

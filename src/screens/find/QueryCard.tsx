@@ -2,22 +2,23 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/controls/AppText';
 import { Card } from '@/components/controls/Card';
-import { Icon } from '@/components/controls/Icon';
 import { ListRow } from '@/components/controls/ListRow';
 import { t } from '@/i18n';
 
+const preventLineBreaks = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 interface QueryCardProps {
   title: string;
-  detail: string;
+  /** Shown on one line where they fit. A line breaks only between two of them. */
+  details: string[];
   onEdit: () => void;
 }
 
-export const QueryCard = ({ title, detail, onEdit }: QueryCardProps): ReactElement => (
+export const QueryCard = ({ title, details, onEdit }: QueryCardProps): ReactElement => (
   <Card>
     <ListRow
       title={title}
-      detail={detail}
-      leading={<Icon name="tune-variant" />}
+      detail={details.map(preventLineBreaks).join('\u00a0· ')}
       value={
         <AppText variant="label" color="accent">
           {t('find.edit')}

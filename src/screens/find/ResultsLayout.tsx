@@ -32,7 +32,7 @@ export const ResultsLayout = <Item,>({
           </ScrollView>
         </View>
       )}
-      <View className="flex-1">
+      <View className={`flex-1 ${isWide ? 'max-w-md' : 'max-w-full'}`}>
         <FlashList
           data={items}
           keyExtractor={getKey}

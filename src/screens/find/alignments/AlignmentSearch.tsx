@@ -58,7 +58,7 @@ export const AlignmentSearch = (): ReactElement => {
     <>
       <QueryCard
         title={describeTarget(criteria, { isAimedAtSubject: isAimed, followsSkyline })}
-        detail={describeLimits(criteria, period, formatter)}
+        details={describeLimits(criteria, period, formatter)}
         onEdit={() => setIsEditing(true)}
       />
       {canAim && (

@@ -47,16 +47,15 @@ export const describeTarget = (criteria: AlignmentCriteria, context: TargetConte
   return isPhaseLimited(criteria) ? t('find.query.withPhase', { region, ...toPhaseDraft(criteria) }) : region;
 };
 
-/** "90.0° ± 3° · 0° to 5° high · 2 years". */
+/** Returns the direction, the altitudes and the dates. */
 export const describeLimits = (
   { azimuth, azTol, altMin, altMax }: AlignmentCriteria,
   period: SearchPeriod,
   { formatAzimuth }: Formatter,
-): string =>
-  [
-    `${formatAzimuth(azimuth)} ± ${formatTolerance(azTol)}`,
-    t('find.query.altitude', { min: formatAltitudeLimit(altMin), max: formatAltitudeLimit(altMax) }),
-    'yearCount' in period
-      ? t('find.query.years', { count: period.yearCount })
-      : `${formatIsoDate(period.startDate)} – ${formatIsoDate(period.endDate)}`,
-  ].join(' · ');
+): string[] => [
+  `${formatAzimuth(azimuth)} ± ${formatTolerance(azTol)}`,
+  t('find.query.altitude', { min: formatAltitudeLimit(altMin), max: formatAltitudeLimit(altMax) }),
+  'yearCount' in period
+    ? t('find.query.years', { count: period.yearCount })
+    : `${formatIsoDate(period.startDate)} – ${formatIsoDate(period.endDate)}`,
+];

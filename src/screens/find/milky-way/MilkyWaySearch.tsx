@@ -47,12 +47,12 @@ export const MilkyWaySearch = (): ReactElement => {
     <>
       <QueryCard
         title={t('find.milkyWay.title', { altitude: `${toNumberText(minAltitudeDeg)}°` })}
-        detail={[
+        details={[
           t('find.milkyWay.conditions'),
           bearingRange
             ? `${formatAzimuth(bearingRange.startDeg, 0)} – ${formatAzimuth(bearingRange.endDeg, 0)}`
             : t('find.milkyWay.anyDirection'),
-        ].join(' · ')}
+        ]}
         onEdit={() => setIsEditing(true)}
       />
       {rankedNights.length > 0 && (

@@ -53,7 +53,7 @@ export const NightCell = ({
       aria-label={isSearched ? t('find.milkyWay.day', { date, duration }) : date}
       disabled={!night}
       onPress={() => night && onPress(night)}
-      className="min-h-11 items-center justify-center overflow-hidden rounded-control active:opacity-60"
+      className="min-h-11 items-center justify-center overflow-hidden rounded-control active:opacity-60 lg:min-h-28"
     >
       {night && (
         <View
