@@ -8,7 +8,7 @@ import { ServerError } from '@/services/server-client';
 import { createFakeConnectivity } from '../fakes/fake-connectivity';
 import { buySubscription, openForecast, waitForForecast } from '../support/forecast-screen';
 import { longPressMap } from '../support/map-screen';
-import { advanceTime, press } from '../support/render-app';
+import { advanceTime, navigate, press } from '../support/render-app';
 
 describe('the paywall', () => {
   it('says before any payment that the pin is not covered', async () => {
@@ -103,9 +103,9 @@ describe('the forecast', () => {
     expect(screen.getByText('Vivid colour')).toBeOnTheScreen();
   });
 
-  it('does not send the pin while another tab is shown', async () => {
+  it('does not send the pin while another screen is shown', async () => {
     const { services } = await buySubscription();
-    await press('Map', 'tab');
+    await navigate('/settings');
     services.server.send.mockClear();
 
     act(() => movePin({ lat: 46.02, lon: 7.75 }));
