@@ -28,8 +28,8 @@ export const shot = {
     level: 'Assumes level ground',
     computing: 'Tracing the line',
     hint: {
-      sun: 'From any point of the line, the sun sits on your subject’s top at the time shown. Tap a point.',
-      moon: 'From any point of the line, the moon sits on your subject’s top at the time shown. Tap a point.',
+      sun: 'From the line, the sun sits on your subject’s top. Tap a time.',
+      moon: 'From the line, the moon sits on your subject’s top. Tap a time.',
     },
     nearest: 'Go to the nearest point',
     earlier: 'Earlier point',

@@ -6,6 +6,7 @@ import { openNewLocationEditor } from '@/actions/location-navigation';
 import { Icon } from '@/components/controls/Icon';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/layout/EmptyState';
+import { NO_SCROLL_ANCHORING } from '@/components/layout/list-style';
 import type { Location } from '@/domain/locations/location';
 import { t } from '@/i18n';
 
@@ -17,9 +18,6 @@ import { useSyncRefreshControl } from './use-sync-refresh-control';
 
 /** The last row scrolls clear of the floating button. */
 const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 88 };
-
-/** Otherwise the list follows its first row to wherever a new order or search moves it. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getLocationId = (location: Location): string => location.id;
 
