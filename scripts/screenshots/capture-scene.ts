@@ -135,7 +135,7 @@ export const captureScene = async (
   } catch (error) {
     problems.push(String(error));
   }
-  await page.screenshot({ path: outputPath, timeout: 90_000 });
+  await page.screenshot({ path: outputPath, animations: 'disabled', timeout: 90_000 });
   if (checksAccessibility) problems.push(...(await findAccessibilityProblems(page)));
   await context.close();
   return [...new Set(problems)].filter(

@@ -98,6 +98,15 @@ export const scenes: Scene[] = [
     path: '/locations',
     prepare: (page) => pickFile(page, createKml([...SAMPLE_POINTS, ...SAMPLE_POINTS.slice(0, 2)])),
   },
+  {
+    name: 'locations-import-progress',
+    path: '/locations',
+    prepare: async (page) => {
+      // The stalled read keeps the import running.
+      await page.evaluate(() => (Blob.prototype.arrayBuffer = () => new Promise(() => undefined)));
+      await pickFile(page, createKml(SAMPLE_POINTS));
+    },
+  },
   { name: 'locations-import-unsupported', path: '/locations', prepare: (page) => pickFile(page, '<gpx/>') },
   { name: 'locations-pin-saved', prepare: (page) => pressButton(page, 'Save this spot') },
   createListScene('location-editor', openEditor),

@@ -31,5 +31,18 @@ export const scenes: Scene[] = [
   },
   { name: 'settings', path: '/settings' },
   { name: 'about', path: '/about' },
+  {
+    name: 'crash',
+    expectedErrors: /Simulated failure/,
+    prepare: async (page) => {
+      await page.evaluate(
+        () =>
+          (Math.asin = () => {
+            throw new Error('Simulated failure.');
+          }),
+      );
+      await pressButton(page, 'Next day');
+    },
+  },
   { name: 'not-found', path: '/missing' },
 ];

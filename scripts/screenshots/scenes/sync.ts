@@ -9,8 +9,13 @@ import { getStandInUrl, requestSignInCode } from '../sign-in';
 
 const REFUSED_REQUEST = /Failed to load resource/;
 
-/** Signs in to an account in which two other devices have edited one location. Resolves to the token. */
-const signInWithConflict = async (page: Page): Promise<string> => {
+const SECOND_EDIT = { notes: 'The east path is icy until May.' };
+
+/** Signs in to an account in which two other devices have changed one location. Resolves to the token. */
+const signInWithConflict = async (
+  page: Page,
+  secondChange: Partial<RemoteLocation> = SECOND_EDIT,
+): Promise<string> => {
   const code = await requestSignInCode(page);
   const verification = page.waitForResponse(
     (response) => response.url().endsWith('/auth/verify') && response.status() === 200,
@@ -41,7 +46,7 @@ const signInWithConflict = async (page: Page): Promise<string> => {
   };
   const [lakeId, lake] = [randomUUID(), { name: LONG_NAME, lat: 28.0833, lon: 85.4144 }];
   await uploadLocation(lakeId, { ...lake, notes: 'Calm water before 6:00. Bring the 14 mm.' });
-  await uploadLocation(lakeId, { ...lake, notes: 'The east path is icy until May.' });
+  await uploadLocation(lakeId, { ...lake, ...secondChange });
   await uploadLocation(randomUUID(), { name: 'Laurebina pass', lat: 28.0748, lon: 85.4297, isHome: true });
   await uploadLocation(randomUUID(), { name: 'Kyanjin Ri', lat: 28.2226, lon: 85.5737 });
   await pressButton(page, 'Sync now');
@@ -50,9 +55,9 @@ const signInWithConflict = async (page: Page): Promise<string> => {
   return token;
 };
 
-const showSyncedList = async (page: Page): Promise<void> => {
+const showSyncedList = async (page: Page, secondChange?: Partial<RemoteLocation>): Promise<void> => {
   await pressButton(page, /^Sync: /);
-  await signInWithConflict(page);
+  await signInWithConflict(page, secondChange);
   await pressButton(page, 'Back');
 };
 
@@ -93,6 +98,15 @@ export const scenes: Scene[] = [
     now: new Date().toISOString(),
     prepare: async (page) => {
       await showSyncedList(page);
+      await pressButton(page, /^Settle the conflict/);
+    },
+  },
+  {
+    name: 'sync-conflict-deleted',
+    path: '/locations',
+    now: new Date().toISOString(),
+    prepare: async (page) => {
+      await showSyncedList(page, { deletedAt: new Date().toISOString() });
       await pressButton(page, /^Settle the conflict/);
     },
   },
