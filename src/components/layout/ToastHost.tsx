@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastContent } from '@/actions/toast';
+import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import type { ColorToken } from '@/theme/palette';
 
 import { AppText } from '../controls/AppText';
@@ -16,6 +17,7 @@ const ICONS: Record<ToastContent['kind'], { name: IconName; color: ColorToken }>
 };
 
 const TAB_BAR_CLEARANCE = 68;
+const WIDE_LAYOUT_MARGIN = 12;
 
 const ToastCard = ({
   props: { kind, title, message, action },
@@ -59,10 +61,7 @@ const ToastCard = ({
 // The library renders its `success` type, hidden, until the first toast is shown.
 const TOAST_CONFIG: ToastConfig = { success: () => null, message: (params) => <ToastCard {...params} /> };
 
-export const ToastHost = (): ReactElement => (
-  <Toast
-    config={TOAST_CONFIG}
-    position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE}
-  />
-);
+export const ToastHost = (): ReactElement => {
+  const margin = useIsWideLayout() ? WIDE_LAYOUT_MARGIN : TAB_BAR_CLEARANCE;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + margin} />;
+};

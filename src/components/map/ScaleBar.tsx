@@ -28,7 +28,7 @@ export const ScaleBar = (): ReactElement | null => {
   return (
     <View
       pointerEvents="none"
-      className="h-4 rounded-b-sm border border-t-0 border-primary/90 bg-screen/60"
+      className="h-4 rounded-b-sm border border-t-0 border-primary/90 bg-screen/90"
       style={{ width: widthPx }}
     >
       <AppText
