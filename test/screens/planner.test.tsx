@@ -336,12 +336,24 @@ describe('Settings', () => {
   });
 });
 
-describe('a phone on its side', () => {
-  const portraitWindow = Dimensions.get('window');
-  const setWindow = (window) => act(() => Dimensions.set({ window, screen: window }));
+/** Applies `changes` to the window during each test of the enclosing block. */
+const overrideWindow = (changes) => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => act(() => Dimensions.set({ window: { ...defaultWindow, ...changes } })));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+};
 
-  beforeEach(() => setWindow({ ...portraitWindow, width: 844, height: 390 }));
-  afterEach(() => setWindow(portraitWindow));
+describe('large text', () => {
+  overrideWindow({ fontScale: 1.3 });
+
+  it('leaves the weekday out of the date', async () => {
+    await renderApp();
+    expectDate('21 Jun 2027');
+  });
+});
+
+describe('a phone on its side', () => {
+  overrideWindow({ width: 844, height: 390 });
 
   it('starts with the day’s events in place of Details', async () => {
     await renderApp();

@@ -1,6 +1,6 @@
 import '@rnmapbox/maps/setup-jest';
 
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 
 import { resetStores } from './store-registry';
 
@@ -10,6 +10,9 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
   CameraChanged: 'CameraChanged',
 });
 NativeModules.RNMBXModule.addCustomHeaderWithOptions = jest.fn();
+
+// The preset's window has text at twice the default size.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 jest.mock('zustand', () => jest.requireActual('./store-registry').trackedZustand);
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));

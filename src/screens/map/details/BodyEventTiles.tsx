@@ -11,9 +11,9 @@ import { findNextHorizonEvent } from '@/domain/astronomy/body-events';
 import type { Body, TimedPosition } from '@/domain/types';
 import { formatAngle, formatCompassPoint } from '@/helpers/format-angle';
 import { useDayPlan } from '@/hooks/use-day-plan';
-import { useElementSize } from '@/hooks/use-element-size';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useObserver } from '@/hooks/use-observer';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { t } from '@/i18n';
 import { EVENT_COLORS } from '@/theme/astronomy-colors';
 
@@ -55,7 +55,7 @@ export const BodyEventTiles = ({ body }: BodyEventTilesProps): ReactElement => {
   const { formatTime, formatAzimuth } = useFormatter();
   const { horizonState, rises, sets, transits } = useDayPlan()[body];
 
-  const [{ width }, handleLayout] = useElementSize({ width: MIN_WIDTH_FOR_COMPASS_POINTS, height: 0 });
+  const [width, handleLayout] = useTextWidth(MIN_WIDTH_FOR_COMPASS_POINTS);
 
   const describeDirection = (azimuthDeg: number): string =>
     width < MIN_WIDTH_FOR_COMPASS_POINTS

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useElementSize } from '@/hooks/use-element-size';
+import { useTextWidth } from '@/hooks/use-text-width';
 
 import { PositionReadout } from './PositionReadout';
 import type { TimelineSource } from './timeline-source';
@@ -14,7 +14,7 @@ interface PositionReadoutsProps {
 
 /** The position of each of the timeline's bodies. It fills the free width of a row. */
 export const PositionReadouts = ({ source: { bodies, observer } }: PositionReadoutsProps): ReactElement => {
-  const [{ width }, handleLayout] = useElementSize({ width: 0, height: 0 });
+  const [width, handleLayout] = useTextWidth(0);
   return (
     <View className="flex-1 flex-row gap-3" onLayout={handleLayout}>
       {bodies.map((body) => (

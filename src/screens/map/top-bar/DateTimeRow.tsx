@@ -8,8 +8,8 @@ import { Quantity } from '@/components/controls/Quantity';
 import { WallClockPicker } from '@/components/forms/WallClockPicker';
 import { floorToMinute } from '@/domain/time/durations';
 import { fromWallClockMs, toWallClockMs } from '@/domain/time/utc-offset';
-import { useElementSize } from '@/hooks/use-element-size';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
@@ -80,7 +80,7 @@ const NowButton = (): ReactElement => {
 };
 
 export const DateTimeRow = (): ReactElement => {
-  const [{ width }, handleLayout] = useElementSize({ width: MIN_WIDTH_FOR_WEEKDAY, height: 0 });
+  const [width, handleLayout] = useTextWidth(MIN_WIDTH_FOR_WEEKDAY);
   return (
     <View className="flex-row items-center" onLayout={handleLayout}>
       <IconButton

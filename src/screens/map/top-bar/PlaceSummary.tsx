@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/controls/AppText';
 import { MISSING_VALUE } from '@/helpers/format-number';
 import { formatUtcOffset } from '@/helpers/format-time';
-import { useElementSize } from '@/hooks/use-element-size';
 import { useElevationM, useLocationElevationLookup } from '@/hooks/use-elevation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePinLocation } from '@/hooks/use-pin-location';
 import { usePinName } from '@/hooks/use-pin-name';
+import { useTextWidth } from '@/hooks/use-text-width';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
 
@@ -16,7 +16,7 @@ const MIN_WIDTH_FOR_ZONE_NAME = 220;
 
 export const PlaceSummary = (): ReactElement => {
   const { formatHeight, formatTimeZone } = useFormatter();
-  const [{ width }, handleLayout] = useElementSize({ width: MIN_WIDTH_FOR_ZONE_NAME, height: 0 });
+  const [width, handleLayout] = useTextWidth(MIN_WIDTH_FOR_ZONE_NAME);
   const timeZoneId = usePinStore((state) => state.timeZoneId);
   const timeZone = useTimeStore(({ selectedTimeMs }) =>
     width >= MIN_WIDTH_FOR_ZONE_NAME
