@@ -2,9 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 
+import * as timelineScale from '@/components/timeline/timeline-scale';
 import * as dayPlan from '@/domain/astronomy/day-plan';
 import { measureGeodesic } from '@/domain/geodesy/geodesic';
-import * as timelineScale from '@/screens/map/timeline/timeline-scale';
 import { usePinStore } from '@/stores/pin.store';
 
 import { createFakeDevice } from '../fakes/fake-device';

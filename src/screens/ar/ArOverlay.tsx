@@ -4,13 +4,13 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { SkyCanvas } from '@/components/sky/SkyCanvas';
 import { useSkyState } from '@/components/sky/use-sky-state';
+import type { TimelineSource } from '@/components/timeline/timeline-source';
 import { getClearArea, type Viewport } from '@/domain/geodesy/map-camera';
 import type { Body } from '@/domain/types';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
-import type { TimelineSource } from '../map/timeline/timeline-source';
 import { createArGuides } from './ar-guides';
 import { TargetPointer } from './TargetPointer';
 import type { ArCamera } from './use-ar-camera';

@@ -6,14 +6,13 @@ import {
   type SkyGuides,
   toLineEnds,
 } from '@/components/sky/sky-guides';
+import { listHorizonEvents } from '@/components/timeline/horizon-events';
+import { getHourTicksMs } from '@/components/timeline/timeline-scale';
+import type { TimelineSource } from '@/components/timeline/timeline-source';
 import { computePosition } from '@/domain/astronomy/position';
 import { toDirectionVector } from '@/domain/sky/camera-projection';
 import type { Body, TimedPosition } from '@/domain/types';
 import type { Formatter } from '@/helpers/formatter';
-
-import { listHorizonEvents } from '../map/horizon-events';
-import { getHourTicksMs } from '../map/timeline/timeline-scale';
-import type { TimelineSource } from '../map/timeline/timeline-source';
 
 interface ArGuideOptions {
   source: TimelineSource;

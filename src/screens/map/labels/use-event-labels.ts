@@ -1,8 +1,8 @@
+import type { HorizonEvent } from '@/components/timeline/horizon-events';
 import type { TimedPosition } from '@/domain/types';
 import { usePinStore } from '@/stores/pin.store';
 import { useSettingsStore } from '@/stores/settings.store';
 
-import type { HorizonEvent } from '../horizon-events';
 import { useShowsPlanOverlays } from '../layout/use-panel-state';
 import { useHorizonEvents } from '../use-horizon-events';
 import type { EventLabelInput } from './event-label-layout';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
+import { PositionReadouts } from '@/components/timeline/PositionReadouts';
+import { usePinTimelineSource } from '@/components/timeline/timeline-source';
 import { t } from '@/i18n';
 
 import { Details } from '../details/Details';
-import { EventSummary } from '../timeline/EventSummary';
-import { PositionReadouts } from '../timeline/PositionReadouts';
-import { usePinTimelineSource } from '../timeline/timeline-source';
+import { EventSummary } from '../summary/EventSummary';
 
 interface DaySummaryCardProps {
   showsDetails: boolean;

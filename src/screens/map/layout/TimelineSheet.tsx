@@ -4,13 +4,13 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Timeline } from '@/components/timeline/Timeline';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { usePalette } from '@/hooks/use-palette';
 import { t } from '@/i18n';
 
 import { Details } from '../details/Details';
-import { EventSummary } from '../timeline/EventSummary';
-import { Timeline } from '../timeline/Timeline';
+import { EventSummary } from '../summary/EventSummary';
 
 const HANDLE_HEIGHT = 16;
 const MIN_WINDOW_HEIGHT_FOR_SUMMARY = 640;

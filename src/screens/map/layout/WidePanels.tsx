@@ -2,13 +2,13 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Timeline, TimelineStrip } from '@/components/timeline/Timeline';
 import { clamp } from '@/domain/math/numbers';
 import { useElementSize } from '@/hooks/use-element-size';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useMapViewStore } from '@/stores/map-view.store';
 
 import { Details } from '../details/Details';
-import { Timeline, TimelineStrip } from '../timeline/Timeline';
 import { TopBar } from '../top-bar/TopBar';
 import { DaySummaryCard } from './DaySummaryCard';
 import { MAP_PANELS } from './map-panels';

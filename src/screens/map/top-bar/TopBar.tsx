@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
+import { DateTimeRow } from '@/components/timeline/DateTimeRow';
 import { t } from '@/i18n';
 
-import { DateTimeRow } from './DateTimeRow';
 import { PlaceSummary } from './PlaceSummary';
 import { SavePinButton } from './SavePinButton';
 

@@ -1,3 +1,5 @@
+import { listHorizonEvents } from '@/components/timeline/horizon-events';
+import type { TimelineSource } from '@/components/timeline/timeline-source';
 import type { MilkyWayNight } from '@/domain/astronomy/milky-way-night';
 import { getDurationMs, sumDurationsMs } from '@/domain/time/time-range';
 import type { TimeRange } from '@/domain/types';
@@ -5,9 +7,6 @@ import { formatDuration } from '@/helpers/format-time';
 import type { Formatter } from '@/helpers/formatter';
 import { t } from '@/i18n';
 import type { ColorToken } from '@/theme/palette';
-
-import { listHorizonEvents } from '../horizon-events';
-import type { TimelineSource } from './timeline-source';
 
 export interface SummaryEntry {
   label: string;

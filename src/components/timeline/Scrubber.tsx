@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/controls/IconButton';
 import { useElementSize } from '@/hooks/use-element-size';
 import { t } from '@/i18n';
 import { useMapViewStore } from '@/stores/map-view.store';
 
+import { IconButton } from '../controls/IconButton';
 import { DayScrubber } from './DayScrubber';
 import { FineScrubber } from './FineScrubber';
 import type { TimelineSource } from './timeline-source';

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/controls/AppText';
-import { Icon, type IconName } from '@/components/controls/Icon';
 import type { Body, Observer } from '@/domain/types';
 import { formatAltitude } from '@/helpers/format-angle';
 import { useObservedPosition } from '@/hooks/use-body-position';
 import { useFormatter } from '@/hooks/use-formatter';
 import { t } from '@/i18n';
+
+import { AppText } from '../controls/AppText';
+import { Icon, type IconName } from '../controls/Icon';
 
 const BODY_ICONS: Record<Body, IconName> = {
   sun: 'white-balance-sunny',

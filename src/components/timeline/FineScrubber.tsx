@@ -5,8 +5,6 @@ import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { selectTime, stepMinutes } from '@/actions/time';
-import { AppText } from '@/components/controls/AppText';
-import { IconButton } from '@/components/controls/IconButton';
 import { floorToMinute, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useFrameThrottle } from '@/hooks/use-frame-throttle';
@@ -16,6 +14,8 @@ import { t } from '@/i18n';
 import { useTimeStore } from '@/stores/time.store';
 import { FONT_FAMILIES } from '@/theme/typography';
 
+import { AppText } from '../controls/AppText';
+import { IconButton } from '../controls/IconButton';
 import { LightBands } from './LightBands';
 import { CHART_HEIGHT, getTimeX } from './timeline-scale';
 import type { TimelineSource } from './timeline-source';

@@ -11,8 +11,8 @@ import { useFrameThrottle } from '@/hooks/use-frame-throttle';
 import { useServices } from '@/hooks/use-services';
 import { useTimeStore } from '@/stores/time.store';
 
-import { listHorizonEvents } from '../horizon-events';
 import { DayChart } from './DayChart';
+import { listHorizonEvents } from './horizon-events';
 import { TimeCursor } from './TimeCursor';
 import { getTimeAtX, getTimeX } from './timeline-scale';
 import type { TimelineSource } from './timeline-source';

@@ -2,10 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { followNow, selectTime, stepDays } from '@/actions/time';
-import { AppText } from '@/components/controls/AppText';
-import { IconButton } from '@/components/controls/IconButton';
-import { Quantity } from '@/components/controls/Quantity';
-import { WallClockPicker } from '@/components/forms/WallClockPicker';
 import { floorToMinute } from '@/domain/time/durations';
 import { fromWallClockMs, toWallClockMs } from '@/domain/time/utc-offset';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -13,6 +9,11 @@ import { useTextWidth } from '@/hooks/use-text-width';
 import { t } from '@/i18n';
 import { usePinStore } from '@/stores/pin.store';
 import { useTimeStore } from '@/stores/time.store';
+
+import { AppText } from '../controls/AppText';
+import { IconButton } from '../controls/IconButton';
+import { Quantity } from '../controls/Quantity';
+import { WallClockPicker } from '../forms/WallClockPicker';
 
 const MIN_WIDTH_FOR_WEEKDAY = 330;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePinTimelineSource } from '@/components/timeline/timeline-source';
 import { useFormatter } from '@/hooks/use-formatter';
 
 import { listSummaryEntries } from './summary-entries';
 import { SummaryItem } from './SummaryItem';
-import { usePinTimelineSource } from './timeline-source';
 
 const LAYOUT_CLASSES = {
   row: { list: 'flex-row justify-between gap-1', item: 'shrink' },
