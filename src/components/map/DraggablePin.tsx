@@ -12,9 +12,9 @@ import type { ColorToken } from '@/theme/palette';
 
 import { AnchoredOverlay } from './AnchoredOverlay';
 import { useCameraStore } from './camera-context';
+import { BOTTOM_ANCHOR } from './map-props';
 import { PinHandle } from './PinHandle';
 
-const TIP_ANCHOR = { x: 0.5, y: 1 };
 const LIFT_PX = 10;
 
 /** Shorter than the map's long press, which on iOS would otherwise take the touch from a held pin. */
@@ -84,7 +84,11 @@ export const DraggablePin = ({
   );
 
   return (
-    <AnchoredOverlay coordinates={coordinates} anchor={TIP_ANCHOR} interaction={isLocked ? 'press' : 'drag'}>
+    <AnchoredOverlay
+      coordinates={coordinates}
+      anchor={BOTTOM_ANCHOR}
+      interaction={isLocked ? 'press' : 'drag'}
+    >
       <PinHandle gesture={gesture} liftPx={liftPx} color={color} label={label} />
     </AnchoredOverlay>
   );

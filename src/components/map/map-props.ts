@@ -87,6 +87,7 @@ export interface AnchoredOverlayProps {
 }
 
 export const CENTER_ANCHOR: ScreenPoint = { x: 0.5, y: 0.5 };
+export const BOTTOM_ANCHOR: ScreenPoint = { x: 0.5, y: 1 };
 export const TOP_ANCHOR: ScreenPoint = { x: 0.5, y: 0 };
 
 type Corner = [lon: number, lat: number];

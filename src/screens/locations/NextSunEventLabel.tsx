@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/controls/AppText';
 import { findNextSunEvent } from '@/domain/locations/next-sun-event';
-import { floorToMinute } from '@/domain/time/durations';
 import { findTimeZoneId } from '@/domain/time/time-zone';
 import type { Coordinates } from '@/domain/types';
 import { createTimeFormatter } from '@/helpers/format-time';
+import { useCurrentMinuteMs } from '@/hooks/use-current-minute';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/i18n';
 import { useSettingsStore } from '@/stores/settings.store';
-import { useTimeStore } from '@/stores/time.store';
 
 interface NextSunEventLabelProps {
   coordinates: Coordinates;
@@ -21,7 +20,7 @@ export const NextSunEventLabel = ({ coordinates: { lat, lon } }: NextSunEventLab
   const { uses24HourClock } = useServices().device;
   const heightAboveGroundM = useSettingsStore((state) => state.observerHeightM);
   const refraction = useSettingsStore((state) => state.refraction);
-  const nowMs = useTimeStore((state) => floorToMinute(state.nowMs));
+  const nowMs = useCurrentMinuteMs();
   const event = useMemo(
     () => findNextSunEvent({ lat, lon, heightAboveGroundM, refraction }, nowMs),
     [lat, lon, heightAboveGroundM, refraction, nowMs],
