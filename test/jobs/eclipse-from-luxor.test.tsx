@@ -9,7 +9,7 @@ import { advanceTime, layOutMaps, navigate, press, renderApp } from '../support/
 
 const LUXOR = { name: 'Luxor', lat: 25.69, lon: 32.64 };
 
-it('job: the 2027 eclipse from Luxor', async () => {
+it('plans the 2027 eclipse from Luxor', async () => {
   const { services } = await renderApp({ services: { getInitialPlace: () => LUXOR }, path: '/events' });
   await press('Eclipses', 'tab');
   await press(/^Mon 2 Aug 2027/);

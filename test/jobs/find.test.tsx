@@ -20,7 +20,7 @@ const getPlan = () => {
   return { observer: createObserver(lat, lon), timeMs: useTimeStore.getState().selectedTimeMs };
 };
 
-it('the full moon behind a 150 m tower from 3 km', async () => {
+it('finds where to stand for the full moon behind a 150 m tower from 3 km', async () => {
   await renderApp({ now: NOW });
   await placeTower();
 
@@ -37,7 +37,7 @@ it('the full moon behind a 150 m tower from 3 km', async () => {
   expect(within(screen.getByTestId('where-to-stand')).getByText('Moon’s size')).toBeOnTheScreen();
 });
 
-it('the best Milky Way night next summer', async () => {
+it('finds the best Milky Way night next summer', async () => {
   await renderApp({
     now: NOW,
     services: { getInitialPlace: () => ({ name: 'Arches', lat: 38.74, lon: -109.5 }) },
