@@ -69,6 +69,8 @@ export const MapCanvas = ({
       (event) =>
         !('source' in event && event.source?.type === 'geojson') && getHandlers().onLoadingChange?.(true),
     );
+    // The map is not idle while a gesture is active, which a right-button drag can stay until the next move.
+    newMap.on('sourcedata', () => newMap.areTilesLoaded() && getHandlers().onLoadingChange?.(false));
     newMap.on('idle', () => getHandlers().onLoadingChange?.(false));
     newMap.on('error', () => getHandlers().onLoadError?.());
     newMap.on('style.load', () => {
