@@ -49,7 +49,7 @@ export const ModalSheet = ({ title, onClose, footer, children }: ModalSheetProps
                 </AppText>
                 <IconButton icon="close" label={t('common.close')} color="secondary" onPress={onClose} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled">
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
                 <View className="gap-3 px-4" style={{ paddingBottom: footer ? 4 : paddingBottom }}>
                   {children}
                 </View>
