@@ -7,6 +7,8 @@ const { withNativeWind } = require('nativewind/metro');
 const createMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // A new screenshot would otherwise refresh the page that is being captured.
+  config.resolver.blockList = [config.resolver.blockList, /[\\/]screenshots[\\/].*\.png$/].flat();
   config.resolver.assetExts.push('wasm');
   // Inline requires defer each data table until the first call that reads it.
   config.transformer.getTransformOptions = async () => ({
