@@ -26,6 +26,7 @@ interface BaseMapProps extends Pick<
   mapType: BaseMapType;
   /** False when the screen places MapStatus among its own controls. */
   showsStatus?: boolean;
+  showsScaleBar?: boolean;
   /** Replaces the standard map with the dark one, and shades the other types, as the red screen does. */
   isNightMode?: boolean;
 }
@@ -37,6 +38,7 @@ const LIGHT_MAP_SHADE_OPACITY = 0.76;
 export const BaseMap = ({
   mapType: chosenType,
   showsStatus = true,
+  showsScaleBar = true,
   isNightMode = false,
   children,
   ...canvasProps
@@ -75,7 +77,7 @@ export const BaseMap = ({
         <View pointerEvents="box-none" className="absolute justify-between px-3 pb-9 pt-2" style={insets}>
           <View pointerEvents="box-none">{showsStatus && <MapStatus />}</View>
           <View pointerEvents="box-none" className="items-start">
-            <ScaleBar />
+            {showsScaleBar && <ScaleBar />}
           </View>
           {mapType === 'osm' && <OpenStreetMapCredit />}
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { computeMetersPerPixel, getClearArea } from '@/domain/geodesy/map-camera';
+import { computeMetersPerPixel } from '@/domain/geodesy/map-camera';
 import { chooseScaleLength } from '@/helpers/format-length';
 import { useSettingsStore } from '@/stores/settings.store';
 
@@ -11,10 +11,7 @@ import { useCamera } from './camera-context';
 
 const MAX_WIDTH_PX = 84;
 
-/** On a lower map the bar would lie under the controls or cover the pins. */
-const MIN_MAP_HEIGHT_PX = 244;
-
-export const ScaleBar = (): ReactElement | null => {
+export const ScaleBar = (): ReactElement => {
   const units = useSettingsStore((state) => state.units);
   const { label, widthPx } = useCamera(
     useShallow(({ camera }) => {
@@ -23,8 +20,6 @@ export const ScaleBar = (): ReactElement | null => {
       return { label: scale.label, widthPx: Math.round(scale.lengthM / metersPerPixel) };
     }),
   );
-  const hasRoom = useCamera((state) => getClearArea(state.viewport).height >= MIN_MAP_HEIGHT_PX);
-  if (!hasRoom) return null;
   return (
     <View
       pointerEvents="none"

@@ -4,8 +4,9 @@ import { selectNearestTrackPoint } from '@/actions/find';
 import { movePin } from '@/actions/pin';
 import { setSecondaryPin } from '@/actions/secondary-pin';
 import { BaseMap } from '@/components/map/BaseMap';
+import { useCamera } from '@/components/map/camera-context';
 import { PrimaryPin } from '@/components/map/PrimaryPin';
-import type { Insets } from '@/domain/geodesy/map-camera';
+import { getClearArea, type Insets } from '@/domain/geodesy/map-camera';
 import type { Coordinates } from '@/domain/types';
 import { useMapType } from '@/hooks/use-map-type';
 import { useServices } from '@/hooks/use-services';
@@ -30,6 +31,9 @@ const PRESS_HANDLERS: Partial<Record<MapPanelId, (coordinates: Coordinates) => v
   whereToStand: selectNearestTrackPoint,
 };
 
+/** On a lower map the bar would lie under the controls or cover the pins. */
+const MIN_HEIGHT_FOR_SCALE_BAR_PX = 244;
+
 interface PlannerMapProps {
   insets: Insets;
 }
@@ -41,6 +45,9 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
   const isNightMode = useSettingsStore((state) => state.isNightMode);
   const showsLightPollution = useShowsLightPollution();
   const showsPlanOverlays = useShowsPlanOverlays();
+  const showsScaleBar = useCamera(
+    ({ viewport }) => getClearArea(viewport).height >= MIN_HEIGHT_FOR_SCALE_BAR_PX,
+  );
   const panelId = useMapViewStore((state) => state.panelId);
   const dropPin = (coordinates: Coordinates): void => {
     device.playSelectionHaptic();
@@ -52,6 +59,7 @@ export const PlannerMap = memo(function PlannerMap({ insets }: PlannerMapProps):
       mapType={mapType}
       isNightMode={isNightMode}
       showsStatus={false}
+      showsScaleBar={showsScaleBar}
       cameraStore={mainCameraStore}
       insets={insets}
       onPress={panelId ? PRESS_HANDLERS[panelId] : undefined}

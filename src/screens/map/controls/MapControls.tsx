@@ -5,6 +5,7 @@ import { MapStatus } from '@/components/map/MapStatus';
 import type { Insets } from '@/domain/geodesy/map-camera';
 import { useSettingsStore } from '@/stores/settings.store';
 
+import { useShowsPlanOverlays } from '../layout/use-panel-state';
 import { LineOfSightButton } from '../line-of-sight/LineOfSightButton';
 import { LightPollutionLegend } from '../night/LightPollutionLegend';
 import { NightModeButton } from '../night/NightModeButton';
@@ -33,6 +34,7 @@ export const MapControls = ({ insets }: MapControlsProps): ReactElement => {
   const isCompact = useIsMapCompact();
   const isNightMode = useSettingsStore((state) => state.isNightMode);
   const showsLightPollution = useShowsLightPollution();
+  const showsPlanOverlays = useShowsPlanOverlays();
   const columnClasses = isCompact ? 'top-1 items-center gap-0.5' : 'top-2';
   const positionButtons = (
     <>
@@ -48,7 +50,8 @@ export const MapControls = ({ insets }: MapControlsProps): ReactElement => {
         className={isCompact ? 'bottom-0 right-3 items-end' : 'bottom-14 left-3 items-start'}
       >
         <SunlightLegend />
-        {isNightMode ? <NightToggles /> : <ShadowChip />}
+        {isNightMode && <NightToggles />}
+        {!isNightMode && showsPlanOverlays && <ShadowChip />}
       </ControlGroup>
       <ControlGroup id="pin" className={`left-3 ${columnClasses}`}>
         <View className={PILL_CLASSES}>
