@@ -5,13 +5,18 @@ import { useIsWideLayout } from '@/hooks/use-is-wide-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 export const TabNavigator = (): ReactElement => (
   <Tabs
     tabBar={(props) => <TabBar {...props} />}
+    screenLayout={({ navigation, route, children }) => {
+      const { routes, index } = navigation.getState();
+      return <TabScene isActive={routes[index]?.key === route.key}>{children}</TabScene>;
+    }}
     screenOptions={{
       headerShown: false,
-      // A tab in the background does not re-render while the map time is scrubbed.
+      // A tab in the background does not re-render while the pin is dragged or the time is scrubbed.
       freezeOnBlur: true,
       tabBarPosition: useIsWideLayout() ? 'left' : 'bottom',
       sceneStyle: { backgroundColor: usePalette().screen },
