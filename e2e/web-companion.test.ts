@@ -184,3 +184,28 @@ it('permits the WebAssembly, blob workers and inline images that the map and the
   ])`);
   expect(results).toEqual(['wasm', 'worker', 'images']);
 });
+
+it('keeps a long list virtualized while another screen covers it', async () => {
+  const placemarks = Array.from(
+    { length: 500 },
+    (_, index) =>
+      `<Placemark><name>Viewpoint ${index}</name><Point><coordinates>7.9,46.6</coordinates></Point></Placemark>`,
+  );
+  const page = await openProfile('/locations');
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(page, 'Import a KML file');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'locations.kml',
+    mimeType: 'text/xml',
+    buffer: Buffer.from(`<kml><Document>${placemarks.join('')}</Document></kml>`),
+  });
+  await waitForText(page, '500 locations added');
+
+  await press(page, 'Sync: On this device only');
+  await page.getByLabel('Email address').fill(EMAIL);
+  await page.waitForTimeout(1000);
+
+  expect(await page.getByText(/^Viewpoint \d+$/).count()).toBeLessThan(100);
+});

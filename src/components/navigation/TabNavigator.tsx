@@ -10,10 +10,7 @@ import { TabScene } from './TabScene';
 export const TabNavigator = (): ReactElement => (
   <Tabs
     tabBar={(props) => <TabBar {...props} />}
-    screenLayout={({ navigation, route, children }) => {
-      const { routes, index } = navigation.getState();
-      return <TabScene isActive={routes[index]?.key === route.key}>{children}</TabScene>;
-    }}
+    screenLayout={({ children }) => <TabScene>{children}</TabScene>}
     screenOptions={{
       headerShown: false,
       // A tab in the background does not re-render while the pin is dragged or the time is scrubbed.

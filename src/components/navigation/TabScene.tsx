@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 export interface TabSceneProps {
-  isActive: boolean;
   children: ReactElement;
 }
 
