@@ -4,7 +4,7 @@ import { isRejectionError } from '@/services/server-client';
 import type { Services } from '@/services/services';
 import type { Upload, UploadResult } from '@/storage/sync.repository';
 
-const UPLOADS_PER_TRANSACTION = 48;
+const UPLOADS_PER_TRANSACTION = 192;
 
 /** A browser opens six connections to one host. */
 const PARALLEL_REQUEST_COUNT = 6;
