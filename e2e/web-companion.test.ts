@@ -5,6 +5,7 @@ import { launchChromium } from '../scripts/browser/chromium';
 import { startMailInbox } from '../scripts/server/mail-inbox';
 import { startServerProcess } from '../scripts/server/server-process';
 import { createTemporaryDatabase } from '../scripts/server/temporary-database';
+import { buildKml, buildPlacemark } from '../test/builders/kml';
 
 const EMAIL = 'photographer@example.com';
 const PLAN_PATH = '/plan?lat=46.601200&lon=7.903400&time=2027-08-02T18:30:00.000Z&name=Ridge';
@@ -186,11 +187,7 @@ it('permits the WebAssembly, blob workers and inline images that the map and the
 });
 
 it('keeps a long list virtualized while another screen covers it', async () => {
-  const placemarks = Array.from(
-    { length: 500 },
-    (_, index) =>
-      `<Placemark><name>Viewpoint ${index}</name><Point><coordinates>7.9,46.6</coordinates></Point></Placemark>`,
-  );
+  const placemarks = Array.from({ length: 500 }, (_, index) => buildPlacemark(`Viewpoint ${index}`));
   const page = await openProfile('/locations');
   const fileChooser = page.waitForEvent('filechooser');
   await press(page, 'Import a KML file');
@@ -199,7 +196,7 @@ it('keeps a long list virtualized while another screen covers it', async () => {
   ).setFiles({
     name: 'locations.kml',
     mimeType: 'text/xml',
-    buffer: Buffer.from(`<kml><Document>${placemarks.join('')}</Document></kml>`),
+    buffer: Buffer.from(buildKml(...placemarks)),
   });
   await waitForText(page, '500 locations added');
 
