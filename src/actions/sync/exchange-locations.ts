@@ -4,7 +4,9 @@ import { isRejectionError } from '@/services/server-client';
 import type { Services } from '@/services/services';
 import type { Upload, UploadResult } from '@/storage/sync.repository';
 
-const UPLOADS_PER_TRANSACTION = 192;
+/** Batches start small, so that progress shows early, and double, because each one costs two commits. */
+const MIN_BATCH_SIZE = 48;
+const MAX_BATCH_SIZE = 192;
 
 /** A browser opens six connections to one host. */
 const PARALLEL_REQUEST_COUNT = 6;
@@ -59,8 +61,8 @@ const pushLocations = async (
   { syncRepository, createUuid }: ExchangeServices,
   { accountId, session, onChange }: Exchange,
 ): Promise<void> => {
-  for (;;) {
-    const uploads = await syncRepository.prepareUploads(accountId, UPLOADS_PER_TRANSACTION, createUuid);
+  for (let batchSize = MIN_BATCH_SIZE; ; batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE)) {
+    const uploads = await syncRepository.prepareUploads(accountId, batchSize, createUuid);
     if (uploads.length === 0) return;
     const { results, failure } = await sendUploads(session, uploads);
     throwIfAborted(session);
